@@ -1,0 +1,112 @@
+package recommendation
+
+import "slices"
+
+// PageSize is the largest number of recommendations shown at once.
+const PageSize = 4
+
+// Candidate is a restaurant that may be recommended.
+type Candidate struct {
+	RestaurantID string
+	// DishIDs are the restaurant's tags, by descending count.
+	DishIDs []string
+}
+
+// Recommendation pairs a dish with a restaurant.
+type Recommendation struct {
+	RestaurantID   string
+	DishID         string
+	IsWeatherMatch bool
+}
+
+// Page is the result of SelectPage.
+type Page struct {
+	Recommendations []Recommendation
+	// HasNext reports whether a matching candidate remains for a later page.
+	HasNext bool
+	// IsFinal reports that appending candidates could change neither other field,
+	// so a caller that loaded only the best candidates need not load the rest.
+	IsFinal bool
+}
+
+// SelectPage returns the page at pageIndex from candidates, which are ordered best first.
+// No restaurant appears on two pages, and no dish twice on one page.
+func SelectPage(candidates []Candidate, matches Matches, pageIndex int) Page {
+	selection := selector{matches: matches, isFinal: true}
+	for _, candidate := range candidates {
+		if slices.ContainsFunc(candidate.DishIDs, matches.containsDish) {
+			selection.remaining = append(selection.remaining, candidate)
+		}
+	}
+	for range pageIndex + 1 {
+		selection.selectNextPage()
+	}
+	hasNext := len(selection.remaining) > 0
+	return Page{Recommendations: selection.page, HasNext: hasNext, IsFinal: selection.isFinal && hasNext}
+}
+
+func (matches Matches) containsDish(dishID string) bool {
+	_, ok := matches[dishID]
+	return ok
+}
+
+func isWeatherMatch(match Match) bool      { return match.ByWeather }
+func isTimeBandMatch(match Match) bool     { return match.ByTimeBand }
+func isTimeBandOnlyMatch(match Match) bool { return match.ByTimeBand && !match.ByWeather }
+
+type selector struct {
+	matches   Matches
+	remaining []Candidate
+	page      []Recommendation
+	isFinal   bool
+}
+
+func (selection *selector) selectNextPage() {
+	selection.page = nil
+	selection.fillPage(PageSize-1, isWeatherMatch)
+
+	// One slot is reserved for the time band, preferably for a dish that the weather did not also suggest.
+	reservedLength := len(selection.page) + 1
+	selection.fillPage(reservedLength, isTimeBandOnlyMatch)
+	selection.fillPage(reservedLength, isTimeBandMatch)
+
+	selection.fillPage(PageSize, isWeatherMatch)
+	selection.fillPage(PageSize, isTimeBandMatch)
+}
+
+// fillPage moves the best candidates with an accepted dish to the page, until it has length entries.
+func (selection *selector) fillPage(length int, accept func(Match) bool) {
+	isAvailable := func(dishID string) bool {
+		isOnPage := slices.ContainsFunc(selection.page, func(entry Recommendation) bool { return entry.DishID == dishID })
+		return accept(selection.matches[dishID]) && !isOnPage
+	}
+
+	for len(selection.page) < length {
+		if !selection.takeCandidate(isAvailable) {
+			for dishID := range selection.matches {
+				if isAvailable(dishID) {
+					selection.isFinal = false
+				}
+			}
+			return
+		}
+	}
+}
+
+func (selection *selector) takeCandidate(isAvailable func(dishID string) bool) bool {
+	for candidateIndex, candidate := range selection.remaining {
+		dishIndex := slices.IndexFunc(candidate.DishIDs, isAvailable)
+		if dishIndex < 0 {
+			continue
+		}
+		dishID := candidate.DishIDs[dishIndex]
+		selection.page = append(selection.page, Recommendation{
+			RestaurantID:   candidate.RestaurantID,
+			DishID:         dishID,
+			IsWeatherMatch: selection.matches[dishID].ByWeather,
+		})
+		selection.remaining = slices.Delete(selection.remaining, candidateIndex, candidateIndex+1)
+		return true
+	}
+	return false
+}
