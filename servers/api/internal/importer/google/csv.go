@@ -1,0 +1,93 @@
+package google
+
+import (
+	"bytes"
+	"encoding/csv"
+	"errors"
+	"fmt"
+	"io"
+	"slices"
+	"strings"
+
+	"matjjang.app/api/internal/importer/savedlist"
+)
+
+// Headers follow the account's language, so columns are identified by index.
+const (
+	titleColumn = 0
+	noteColumn  = 1
+	urlColumn   = 2
+)
+
+var unsupportedSeparators = []rune{';', '\t', '|'}
+
+// parseCSV adds the places of a saved list to builder.
+func parseCSV(text []byte, builder *savedlist.Builder) error {
+	if err := checkDelimiterCount(text, ",;\t|"); err != nil {
+		return err
+	}
+	if err := readRecords(text, ',', builder); !errors.Is(err, errUnrelatedDocument) {
+		return err
+	}
+	for _, separator := range unsupportedSeparators {
+		if !errors.Is(readRecords(text, separator, &savedlist.Builder{}), errUnrelatedDocument) {
+			return fmt.Errorf("CSV separator is %q, not a comma: %w", separator, savedlist.ErrUnsupportedSeparator)
+		}
+	}
+	return errUnrelatedDocument
+}
+
+// readRecords returns errUnrelatedDocument unless text has a place, or is a header without data rows.
+func readRecords(text []byte, separator rune, builder *savedlist.Builder) error {
+	reader := csv.NewReader(bytes.NewReader(text))
+	reader.Comma = separator
+	reader.FieldsPerRecord = -1
+	reader.ReuseRecord = true
+
+	var placeCount, headerCount, unreadablePlaceCount int
+	for {
+		startOffset := reader.InputOffset()
+		record, err := reader.Read()
+		if errors.Is(err, io.EOF) {
+			break
+		}
+		if item, isPlace := parseRecord(record); err == nil && isPlace {
+			placeCount++
+			if err := builder.AddItem(item); err != nil {
+				return err
+			}
+			continue
+		}
+		if err == nil && isHeader(record) {
+			headerCount++
+		}
+		// A record with an unbalanced quote can span the lines of several places.
+		unreadablePlaceCount += len(embeddedMapsURLPattern.FindAllIndex(text[startOffset:reader.InputOffset()], savedlist.MaxItemCount))
+	}
+
+	isEmptyList := headerCount == 1 && unreadablePlaceCount == 0
+	if placeCount == 0 && !isEmptyList {
+		return errUnrelatedDocument
+	}
+	builder.SkipEntries(unreadablePlaceCount)
+	return nil
+}
+
+func parseRecord(record []string) (item savedlist.Item, isPlace bool) {
+	if len(record) <= urlColumn {
+		return item, false
+	}
+	item, isPlace = parseMapsURL(record[urlColumn])
+	if title := strings.TrimSpace(record[titleColumn]); title != "" {
+		item.Name = title
+	}
+	item.Memo = record[noteColumn]
+	return item, isPlace
+}
+
+// isHeader reports whether record has text, and no URL, in each of its first three fields.
+func isHeader(record []string) bool {
+	return len(record) > urlColumn && !slices.ContainsFunc(record[:urlColumn+1], func(field string) bool {
+		return strings.TrimSpace(field) == "" || strings.Contains(field, "://")
+	})
+}
