@@ -26,6 +26,8 @@ func parseCSV(text []byte, builder *savedlist.Builder) error {
 	if err := checkDelimiterCount(text, ",;\t|"); err != nil {
 		return err
 	}
+	// encoding/csv does not accept the bare CR that Excel for Mac can write.
+	text = []byte(strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(string(text)))
 	if err := readRecords(text, ',', builder); !errors.Is(err, errUnrelatedDocument) {
 		return err
 	}
@@ -44,7 +46,8 @@ func readRecords(text []byte, separator rune, builder *savedlist.Builder) error 
 	reader.FieldsPerRecord = -1
 	reader.ReuseRecord = true
 
-	var placeCount, headerCount, unreadablePlaceCount int
+	var placeCount, unreadablePlaceCount, headerFieldCount int
+	hasOtherDataRow := false
 	for {
 		startOffset := reader.InputOffset()
 		record, err := reader.Read()
@@ -59,13 +62,15 @@ func readRecords(text []byte, separator rune, builder *savedlist.Builder) error 
 			continue
 		}
 		if err == nil && isHeader(record) {
-			headerCount++
+			// A description line differs from the header in length; a data row does not.
+			hasOtherDataRow = hasOtherDataRow || len(record) == headerFieldCount
+			headerFieldCount = len(record)
 		}
 		// A record with an unbalanced quote can span the lines of several places.
 		unreadablePlaceCount += len(embeddedMapsURLPattern.FindAllIndex(text[startOffset:reader.InputOffset()], savedlist.MaxItemCount))
 	}
 
-	isEmptyList := headerCount == 1 && unreadablePlaceCount == 0
+	isEmptyList := headerFieldCount > 0 && !hasOtherDataRow && unreadablePlaceCount == 0
 	if placeCount == 0 && !isEmptyList {
 		return errUnrelatedDocument
 	}

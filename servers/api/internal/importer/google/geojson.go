@@ -13,8 +13,8 @@ import (
 // "address" also receive the old schema's "Location" and "Address".
 type feature struct {
 	Geometry struct {
-		// Coordinates is longitude, then latitude.
-		Coordinates [2]float64 `json:"coordinates"`
+		// Coordinates is longitude, then latitude. A value that is not numeric loses only the position.
+		Coordinates [2]any `json:"coordinates"`
 	} `json:"geometry"`
 	Properties struct {
 		URL      string `json:"google_maps_url"`
@@ -71,7 +71,7 @@ func parseFeature(rawFeature json.RawMessage) (item savedlist.Item, isPlace bool
 
 	item, isPlace = parseMapsURL(cmp.Or(properties.URL, properties.OldURL))
 	item.Address = properties.Location.Address
-	item.Position = cmp.Or(savedlist.NewPosition(coordinates[1], coordinates[0]), item.Position)
+	item.Position = cmp.Or(parsePosition(fmt.Sprint(coordinates[1]), fmt.Sprint(coordinates[0])), item.Position)
 	item.Name = cmp.Or(properties.Location.Name, properties.Location.OldName)
 	if item.Name == "" {
 		item.Name = properties.OldTitle

@@ -54,11 +54,11 @@ type List struct {
 // ProgressFunc receives the number of entries read so far and the expected total.
 type ProgressFunc func(processedCount, totalCount int)
 
-// NewPosition returns nil for coordinates that are out of range, and for (0, 0), which providers
-// send in place of a missing position.
+// NewPosition returns nil for coordinates that are out of range, and when either is 0, which
+// providers send in place of a missing value.
 func NewPosition(lat, lng float64) *geo.Point {
 	point := geo.Point{Lat: lat, Lng: lng}
-	if point == (geo.Point{}) || !point.IsValid() {
+	if lat == 0 || lng == 0 || !point.IsValid() {
 		return nil
 	}
 	return &point
