@@ -18,6 +18,7 @@ const PLATFORM_MODULES = [
   'react-native-image-picker',
   'react-native-localize',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-share',
 ];
 
@@ -91,10 +92,13 @@ export default defineConfig(
   },
   {
     files: TEST_FILES,
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['**/*.test.{js,ts,tsx}'],
     extends: [jest.configs['flat/recommended']],
     settings: { jest: { version: 29 } },
     rules: {
-      '@typescript-eslint/no-require-imports': 'off',
       'jest/expect-expect': ['error', { assertFunctionNames: ['expect*', 'fc.assert'] }],
     },
   },

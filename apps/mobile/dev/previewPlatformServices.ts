@@ -1,4 +1,4 @@
-import { version } from '../package.json';
+import { version } from '../app.json';
 import type { PlatformServices } from '../src/platform/types';
 import { fakeLocationService } from './fakeLocationService';
 import { FakeMapView } from './map/FakeMapView';

@@ -45,7 +45,7 @@ export interface MapViewProps {
   /** With false, the map ignores every touch. The default is true. */
   isInteractive?: boolean;
   isDark?: boolean;
-  /** Height of whatever overlays the bottom edge; the map keeps its legal notice above it. */
+  /** Height of a bottom overlay. The map moves its legal notice and its centre above it. */
   bottomInset?: number;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
