@@ -203,6 +203,10 @@ paths:
       responses:
         '200':
           description: OK
+          headers:
+            Cache-Control:
+              required: true
+              schema: { type: string }
           content:
             image/jpeg:
               schema: { type: string, format: binary }
@@ -1577,12 +1581,20 @@ components:
 
     Situation:
       type: object
-      description: What the recommendations were chosen for, overrides included.
-      required: [time, timeBand]
+      description: What the recommendations were chosen for.
+      required: [time, timeBand, currentTimeBand, isOvernight, expiresAt]
       properties:
         time: { type: string, format: date-time }
         timeBand: { $ref: '#/components/schemas/TimeBand' }
+        currentTimeBand:
+          description: The band without the override.
+          allOf: [{ $ref: '#/components/schemas/TimeBand' }]
+        isOvernight: { type: boolean, description: 'The morning band, before 05:00.' }
+        expiresAt: { type: string, format: date-time, description: When the band changes. }
         weatherCondition: { $ref: '#/components/schemas/WeatherCondition' }
+        observedWeatherCondition:
+          description: The condition without the override. `temperatureC` belongs to it.
+          allOf: [{ $ref: '#/components/schemas/WeatherCondition' }]
         temperatureC: { type: number, format: double }
         weatherAttribution: { type: string }
 

@@ -1,0 +1,58 @@
+-- +goose Up
+CREATE TABLE restaurants (
+    id               uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    name             text NOT NULL,
+    -- search_name is searchtext.Normalize(name), and match_name is matching.NormalizeName(name).
+    search_name      text NOT NULL,
+    match_name       text NOT NULL,
+    category         text NOT NULL CHECK (category IN (
+        'korean', 'noodles', 'meat', 'seafood', 'chinese', 'japanese', 'izakaya', 'bar', 'cafe', 'western', 'other'
+    )),
+    lat              double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
+    lng              double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
+    address          text NOT NULL,
+    neighbourhood_id text NOT NULL REFERENCES neighbourhoods,
+    -- city repeats the neighbourhood's city_en, so that one index yields the category rank.
+    city             text NOT NULL,
+    elo              double precision NOT NULL DEFAULT 1500,
+    comparison_count integer NOT NULL DEFAULT 0,
+    ranker_count     integer NOT NULL DEFAULT 0 CHECK (ranker_count >= 0),
+    -- dish_ids repeats the restaurant's dish_tags, so that the nearby query needs no join.
+    dish_ids         text[] NOT NULL DEFAULT '{}',
+    -- is_public is false for an imported restaurant until somebody ranks it.
+    is_public        boolean NOT NULL,
+    is_imported      boolean NOT NULL DEFAULT false,
+    is_closed        boolean NOT NULL DEFAULT false,
+    -- merged_into always names the final survivor: a merge repoints earlier duplicates.
+    merged_into      uuid REFERENCES restaurants,
+    is_eligible      boolean GENERATED ALWAYS AS (ranker_count >= 3 AND NOT is_closed AND merged_into IS NULL) STORED,
+    created_by       uuid REFERENCES users ON DELETE SET NULL,
+    created_at       timestamptz NOT NULL
+);
+
+CREATE INDEX restaurants_position ON restaurants (lat, lng);
+CREATE INDEX restaurants_neighbourhood_rank ON restaurants (neighbourhood_id, elo DESC, ranker_count DESC, id)
+    WHERE is_eligible;
+CREATE INDEX restaurants_category_rank ON restaurants (city, category, elo DESC, ranker_count DESC, id)
+    WHERE is_eligible;
+CREATE INDEX restaurants_creator ON restaurants (created_by, created_at);
+CREATE INDEX restaurants_merged_into ON restaurants (merged_into) WHERE merged_into IS NOT NULL;
+
+-- A row lets a user see a restaurant that is not public yet, under that user's own wording.
+CREATE TABLE private_restaurant_names (
+    user_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    restaurant_id uuid NOT NULL REFERENCES restaurants ON DELETE CASCADE,
+    name          text NOT NULL,
+    PRIMARY KEY (restaurant_id, user_id)
+);
+
+CREATE INDEX private_restaurant_names_user ON private_restaurant_names (user_id);
+
+CREATE TABLE favourites (
+    user_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    restaurant_id uuid NOT NULL REFERENCES restaurants ON DELETE CASCADE,
+    created_at    timestamptz NOT NULL,
+    PRIMARY KEY (user_id, restaurant_id)
+);
+
+CREATE INDEX favourites_restaurant ON favourites (restaurant_id);

@@ -1,0 +1,54 @@
+-- +goose Up
+CREATE TABLE follows (
+    follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    followee_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    created_at  timestamptz NOT NULL,
+    PRIMARY KEY (follower_id, followee_id),
+    CHECK (follower_id <> followee_id)
+);
+
+CREATE INDEX follows_followee ON follows (followee_id, created_at);
+
+CREATE TABLE similarities (
+    user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    other_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    score       double precision NOT NULL CHECK (score BETWEEN 0 AND 1),
+    overlap     integer NOT NULL,
+    computed_at timestamptz NOT NULL,
+    PRIMARY KEY (user_id, other_id)
+);
+
+CREATE INDEX similarities_other ON similarities (other_id);
+
+CREATE TABLE posts (
+    id            uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    user_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    visit_id      uuid NOT NULL UNIQUE REFERENCES visits ON DELETE CASCADE,
+    restaurant_id uuid NOT NULL REFERENCES restaurants,
+    position      integer NOT NULL,
+    text          text NOT NULL,
+    photo_url     text,
+    like_count    integer NOT NULL DEFAULT 0,
+    status        text NOT NULL DEFAULT 'visible' CHECK (status IN ('visible', 'hidden')),
+    created_at    timestamptz NOT NULL
+);
+
+CREATE INDEX posts_user ON posts (user_id, created_at DESC, id DESC);
+CREATE INDEX posts_restaurant ON posts (restaurant_id, created_at DESC, id DESC);
+CREATE INDEX posts_restaurant_photo ON posts (restaurant_id, created_at DESC) WHERE photo_url IS NOT NULL;
+
+-- visible_posts omits hidden posts and those whose author is not in visible_users.
+-- +goose StatementBegin
+CREATE FUNCTION visible_posts(viewer_id uuid) RETURNS SETOF posts LANGUAGE sql STABLE AS $$
+    SELECT posts.* FROM posts JOIN visible_users(viewer_id) author ON author.id = posts.user_id
+    WHERE posts.status = 'visible'
+$$;
+-- +goose StatementEnd
+
+CREATE TABLE post_likes (
+    post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    PRIMARY KEY (post_id, user_id)
+);
+
+CREATE INDEX post_likes_user ON post_likes (user_id);
