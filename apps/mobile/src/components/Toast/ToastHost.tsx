@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { spacing } from '../../theme/layout';
+import type { ToastOptions } from './showToast';
+import { ToastCard } from './ToastCard';
+
+const toastConfig: ToastConfig = {
+  card: ({ props, isVisible }: ToastConfigParams<ToastOptions>) => (
+    <ToastCard options={props} isVisible={isVisible} />
+  ),
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}

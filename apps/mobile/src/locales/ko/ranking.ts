@@ -1,0 +1,3 @@
+import type { ranking as english } from '../en/ranking';
+
+export const ranking: typeof english = {};

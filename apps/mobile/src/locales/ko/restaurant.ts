@@ -1,0 +1,3 @@
+import type { restaurant as english } from '../en/restaurant';
+
+export const restaurant: typeof english = {};

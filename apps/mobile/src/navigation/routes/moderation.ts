@@ -1,0 +1,5 @@
+export type ModerationRoutes = {
+  Moderation: undefined;
+  MergePreview: { restaurantId: string; duplicateId: string };
+  CorrectRestaurant: { restaurantId: string };
+};

@@ -1,0 +1,5 @@
+export type RestaurantRoutes = {
+  Search: undefined;
+  AddRestaurant: { name?: string } | undefined;
+  RestaurantDetail: { restaurantId: string };
+};

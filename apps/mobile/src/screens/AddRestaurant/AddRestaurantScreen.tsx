@@ -1,0 +1,3 @@
+export function AddRestaurantScreen(): null {
+  return null;
+}

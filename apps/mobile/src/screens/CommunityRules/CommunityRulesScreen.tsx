@@ -1,0 +1,3 @@
+export function CommunityRulesScreen(): null {
+  return null;
+}

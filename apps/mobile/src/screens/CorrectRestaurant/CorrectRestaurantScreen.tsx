@@ -1,0 +1,3 @@
+export function CorrectRestaurantScreen(): null {
+  return null;
+}

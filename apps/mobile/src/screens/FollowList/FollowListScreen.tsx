@@ -1,0 +1,3 @@
+export function FollowListScreen(): null {
+  return null;
+}

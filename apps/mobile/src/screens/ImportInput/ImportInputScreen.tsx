@@ -1,0 +1,3 @@
+export function ImportInputScreen(): null {
+  return null;
+}

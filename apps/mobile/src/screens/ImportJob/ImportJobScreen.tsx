@@ -1,0 +1,3 @@
+export function ImportJobScreen(): null {
+  return null;
+}

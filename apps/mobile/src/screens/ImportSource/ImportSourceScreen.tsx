@@ -1,0 +1,3 @@
+export function ImportSourceScreen(): null {
+  return null;
+}

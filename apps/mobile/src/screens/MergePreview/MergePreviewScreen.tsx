@@ -1,0 +1,3 @@
+export function MergePreviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyRankingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NeighbourhoodPickerScreen(): null {
+  return null;
+}

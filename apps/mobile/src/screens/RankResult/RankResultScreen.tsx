@@ -1,0 +1,3 @@
+export function RankResultScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RestaurantDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TwinsScreen(): null {
+  return null;
+}

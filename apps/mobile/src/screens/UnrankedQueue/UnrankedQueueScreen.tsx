@@ -1,0 +1,3 @@
+export function UnrankedQueueScreen(): null {
+  return null;
+}
