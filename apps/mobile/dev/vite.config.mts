@@ -34,14 +34,19 @@ function transformWorklets(include: RegExp): Plugin {
   };
 }
 
-export default defineConfig({
+/** One directory per port, so that Playwright can run beside `npm run dev`. */
+const workingDirectory = fileURLToPath(new URL(`../node_modules/.vite/${port}`, import.meta.url));
+
+/** Some React Native libraries publish JSX in `.js` files. */
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
-  // One cache per port, so that Playwright can run beside `npm run dev`.
-  cacheDir: fileURLToPath(new URL(`../node_modules/.vite/${port}`, import.meta.url)),
+  cacheDir: `${workingDirectory}/cache`,
   clearScreen: false,
   plugins: [transformWorklets(/\/apps\/mobile\/src\/.*\.tsx?$/), react()],
   define: {
-    __DEV__: 'true',
+    __DEV__: JSON.stringify(mode === 'development'),
     global: 'globalThis',
     'process.env.API_URL': JSON.stringify(process.env.API_URL ?? ''),
   },
@@ -49,8 +54,16 @@ export default defineConfig({
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
   },
-  optimizeDeps: {
-    rolldownOptions: { resolve: { extensions }, moduleTypes: { '.js': 'jsx' } },
-  },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   server: { host: 'localhost', port, strictPort: true },
-});
+  // Playwright tests a build, which loads faster and never reloads itself after going offline.
+  build: {
+    outDir: `${workingDirectory}/dist`,
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: { moduleTypes },
+  },
+  preview: { port },
+}));
