@@ -92,6 +92,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       gap: spacing.sm,
       padding: spacing.lg,
       borderRadius: radii.dialog,
+      borderWidth: 1,
+      borderColor: colors.cardBorder,
       backgroundColor: colors.card,
       boxShadow: shadows.floating,
     },

@@ -68,7 +68,7 @@ export const common = {
   photo: { label: 'Photo', loadFailed: "Couldn't load this photo" },
   recovery: {
     title: 'Something went wrong',
-    message: 'This screen ran into a problem. Your ranking is safe.',
+    message: 'Your ranking is safe. Please start again.',
     restart: 'Start again',
   },
 };
