@@ -14,12 +14,45 @@ CREATE TABLE similarities (
     other_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     score       double precision NOT NULL CHECK (score BETWEEN 0 AND 1),
     overlap     integer NOT NULL,
+    -- rank is 1 for the user's best match.
+    rank        integer NOT NULL,
     computed_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, other_id)
 );
 
 CREATE INDEX similarities_other ON similarities (other_id);
 
+-- loved_visits returns, for each of the viewer's best ten similar users, the visits that are both
+-- in that user's top ten and in the upper half of that user's ranking.
+-- +goose StatementBegin
+CREATE FUNCTION loved_visits(viewer_id uuid) RETURNS SETOF visits LANGUAGE sql STABLE AS $$
+    SELECT visit.*
+    FROM (
+        SELECT other_id FROM similarities JOIN visible_users(viewer_id) other ON other.id = other_id
+        WHERE user_id = viewer_id ORDER BY rank LIMIT 10
+    ) similar_user
+    JOIN visits visit ON visit.user_id = similar_user.other_id
+    WHERE visit.status = 'ranked' AND visit.position <= 10 AND EXISTS (
+        SELECT FROM visits later WHERE later.user_id = visit.user_id AND later.position >= 2 * visit.position - 1
+    )
+$$;
+-- +goose StatementEnd
+
+-- Only requests write these counters, so a running job never makes a request wait.
+CREATE TABLE similarity_counters (
+    user_id             uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    comparison_count    integer NOT NULL DEFAULT 0,
+    has_minimum_ranking boolean NOT NULL DEFAULT false
+);
+
+CREATE TABLE similarity_jobs (
+    id      bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE
+);
+
+CREATE INDEX similarity_jobs_user ON similarity_jobs (user_id);
+
+-- A post that its author deleted stays as a row without content, so that its reports keep their subject.
 CREATE TABLE posts (
     id            uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     user_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -29,11 +62,12 @@ CREATE TABLE posts (
     text          text NOT NULL,
     photo_url     text,
     like_count    integer NOT NULL DEFAULT 0,
-    status        text NOT NULL DEFAULT 'visible' CHECK (status IN ('visible', 'hidden')),
+    status        text NOT NULL DEFAULT 'visible' CHECK (status IN ('visible', 'hidden', 'deleted')),
     created_at    timestamptz NOT NULL
 );
 
-CREATE INDEX posts_user ON posts (user_id, created_at DESC, id DESC);
+CREATE INDEX posts_user ON posts (user_id, created_at DESC, id DESC) INCLUDE (status);
+CREATE INDEX posts_created_at ON posts (created_at);
 CREATE INDEX posts_restaurant ON posts (restaurant_id, created_at DESC, id DESC);
 CREATE INDEX posts_restaurant_photo ON posts (restaurant_id, created_at DESC) WHERE photo_url IS NOT NULL;
 

@@ -1,0 +1,90 @@
+package similarity
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+
+	"matjjang.app/api/internal/database"
+)
+
+type repository struct {
+	db *database.DB
+}
+
+func (repository repository) countRanked(ctx context.Context, userID uuid.UUID) (int, error) {
+	var rankedCount int
+	err := repository.db.Session(ctx).
+		Raw("SELECT count(*) FROM visits WHERE user_id = ? AND status = 'ranked'", userID).Scan(&rankedCount).Error
+	if err != nil {
+		return 0, fmt.Errorf("count ranked visits of user %s: %w", userID, err)
+	}
+	return rankedCount, nil
+}
+
+func (repository repository) listSimilarUsers(ctx context.Context, viewerID uuid.UUID) ([]SimilarUser, error) {
+	var similarUsers []SimilarUser
+	err := repository.db.Session(ctx).Raw(`
+		SELECT other.id AS user_id, other.nickname AS user_nickname, other.avatar_url AS user_avatar_url, score, overlap,
+			(SELECT name FROM restaurants WHERE id = (
+				SELECT restaurant_id FROM visits WHERE user_id = other.id AND position = 1 LIMIT 1
+			)) AS top_restaurant_name,
+			EXISTS (SELECT FROM follows WHERE follower_id = @viewerID AND followee_id = other.id) AS is_following
+		FROM similarities JOIN visible_users(@viewerID) other ON other.id = other_id
+		WHERE similarities.user_id = @viewerID
+		ORDER BY rank`, map[string]any{"viewerID": viewerID}).Scan(&similarUsers).Error
+	if err != nil {
+		return nil, fmt.Errorf("list similar users of user %s: %w", viewerID, err)
+	}
+	return similarUsers, nil
+}
+
+func (repository repository) listLovedRestaurants(ctx context.Context, viewerID uuid.UUID, limit int) ([]LovedRestaurant, error) {
+	var lovedRestaurants []LovedRestaurant
+	err := repository.db.Session(ctx).Raw(`
+		SELECT loved.restaurant_id, count(*) AS twin_count
+		FROM loved_visits(@viewerID) loved
+		JOIN restaurants restaurant ON restaurant.id = loved.restaurant_id
+		WHERE NOT restaurant.is_closed AND NOT EXISTS (
+			SELECT FROM visits WHERE user_id = @viewerID AND restaurant_id = loved.restaurant_id AND status <> 'removed'
+		)
+		GROUP BY loved.restaurant_id
+		ORDER BY twin_count DESC, sum(loved.position), loved.restaurant_id
+		LIMIT @limit`, map[string]any{"viewerID": viewerID, "limit": limit}).Scan(&lovedRestaurants).Error
+	if err != nil {
+		return nil, fmt.Errorf("list loved restaurants of user %s: %w", viewerID, err)
+	}
+	return lovedRestaurants, nil
+}
+
+func (repository repository) countLovingTwins(ctx context.Context, viewerID uuid.UUID, restaurantIDs []uuid.UUID) ([]LovedRestaurant, error) {
+	var lovedRestaurants []LovedRestaurant
+	err := repository.db.Session(ctx).Raw(`
+		SELECT restaurant_id, count(*) AS twin_count FROM loved_visits(?) WHERE restaurant_id = ANY(?) GROUP BY restaurant_id`,
+		viewerID, pq.Array(restaurantIDs)).Scan(&lovedRestaurants).Error
+	if err != nil {
+		return nil, fmt.Errorf("count loving similar users of user %s: %w", viewerID, err)
+	}
+	return lovedRestaurants, nil
+}
+
+func (repository repository) listTwinRankings(ctx context.Context, viewerID, restaurantID uuid.UUID) ([]TwinRanking, error) {
+	var rankings []TwinRanking
+	// LIMIT 1 keeps the lookup per similar user. A plain join may scan every visit of a popular restaurant.
+	err := repository.db.Session(ctx).Raw(`
+		SELECT other.id AS user_id, other.nickname AS user_nickname, other.avatar_url AS user_avatar_url,
+			score, overlap, visit.position
+		FROM similarities
+		JOIN visible_users(@viewerID) other ON other.id = other_id
+		CROSS JOIN LATERAL (
+			SELECT position FROM visits WHERE user_id = other_id AND restaurant_id = @restaurantID AND status = 'ranked' LIMIT 1
+		) visit
+		WHERE similarities.user_id = @viewerID
+		ORDER BY rank`, map[string]any{"viewerID": viewerID, "restaurantID": restaurantID}).Scan(&rankings).Error
+	if err != nil {
+		return nil, fmt.Errorf("list similar users who ranked restaurant %s: %w", restaurantID, err)
+	}
+	return rankings, nil
+}
