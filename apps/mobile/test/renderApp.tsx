@@ -1,0 +1,27 @@
+import { act, render, waitFor } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { navigationRef } from '../src/navigation/navigationRef';
+import type { RootStackParamList } from '../src/navigation/types';
+import { storeSession } from './accounts';
+import { createFakePlatformServices } from './fakePlatformServices';
+import './mockServer';
+import type { RenderOptions } from './renderWithProviders';
+
+/** Renders the whole app and resolves once its navigator shows Home. */
+export async function renderApp({
+  account,
+  platformServices = createFakePlatformServices(),
+}: RenderOptions = {}): Promise<void> {
+  if (account) {
+    await storeSession(account);
+  }
+  render(<App platformServices={platformServices} />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+export async function navigateTo<RouteName extends keyof RootStackParamList>(
+  routeName: RouteName,
+  params?: RootStackParamList[RouteName],
+): Promise<void> {
+  await act(async () => navigationRef.navigate(routeName, params));
+}
