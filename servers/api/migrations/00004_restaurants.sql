@@ -30,9 +30,33 @@ CREATE TABLE restaurants (
     created_at       timestamptz NOT NULL
 );
 
+-- list_bigrams returns each pair of adjacent characters. Unlike pg_trgm, it does not depend on LC_CTYPE.
+-- +goose StatementBegin
+CREATE FUNCTION list_bigrams(source text) RETURNS text[]
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+DECLARE
+    bigrams text[] := '{}';
+BEGIN
+    FOR start_index IN 1 .. char_length(source) - 1 LOOP
+        bigrams := bigrams || substr(source, start_index, 2);
+    END LOOP;
+    RETURN bigrams;
+END
+$$;
+-- +goose StatementEnd
+
 CREATE INDEX restaurants_position ON restaurants (lat, lng);
 CREATE INDEX restaurants_neighbourhood_rank ON restaurants (neighbourhood_id, elo DESC, ranker_count DESC, id)
-    WHERE is_eligible;
+    INCLUDE (lat, lng, category) WHERE is_eligible;
+CREATE INDEX restaurants_overall_rank ON restaurants (elo DESC)
+    INCLUDE (id, lat, lng, category, neighbourhood_id, search_name, dish_ids) WHERE is_eligible;
+CREATE INDEX restaurants_ranked_neighbourhood ON restaurants (neighbourhood_id) WHERE ranker_count > 0;
+CREATE INDEX restaurants_nearby_search ON restaurants (lat, lng)
+    INCLUDE (id, search_name, dish_ids, is_closed, is_eligible, elo, ranker_count) WHERE is_public AND merged_into IS NULL;
+-- The terms are a name's bigrams and its single characters.
+CREATE INDEX restaurants_name_search ON restaurants
+    USING gin ((list_bigrams(search_name) || string_to_array(search_name, NULL))) WHERE is_public AND merged_into IS NULL;
+CREATE INDEX restaurants_dish_search ON restaurants USING gin (dish_ids) WHERE is_public AND merged_into IS NULL;
 CREATE INDEX restaurants_category_rank ON restaurants (city, category, elo DESC, ranker_count DESC, id)
     WHERE is_eligible;
 CREATE INDEX restaurants_creator ON restaurants (created_by, created_at);
