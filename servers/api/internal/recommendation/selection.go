@@ -19,35 +19,28 @@ type Recommendation struct {
 	IsWeatherMatch bool
 }
 
-// Page is the result of SelectPage.
-type Page struct {
-	Recommendations []Recommendation
-	// HasNext reports whether a matching candidate remains for a later page.
-	HasNext bool
-	// IsFinal reports that appending candidates could change neither other field,
+// Selection is the result of SelectPages.
+type Selection struct {
+	// Pages has no empty page.
+	Pages [][]Recommendation
+	// IsFinal reports that appending candidates could not change Pages,
 	// so a caller that loaded only the best candidates need not load the rest.
 	IsFinal bool
 }
 
-// SelectPage returns the page at pageIndex from candidates, which are ordered best first.
-// No restaurant appears on two pages, and no dish twice on one page.
-func SelectPage(candidates []Candidate, matches Matches, pageIndex int) Page {
-	selection := selector{matches: matches, isFinal: true}
-	for _, candidate := range candidates {
-		if slices.ContainsFunc(candidate.DishIDs, matches.containsDish) {
-			selection.remaining = append(selection.remaining, candidate)
-		}
-	}
-	for range pageIndex + 1 {
+// SelectPages returns up to pageCount pages from candidates, which are ordered best first.
+// No restaurant appears twice, and no dish twice on one page.
+func SelectPages(candidates []Candidate, matches Matches, pageCount int) Selection {
+	selection := selector{matches: matches, remaining: slices.Clone(candidates), isFinal: true}
+	var pages [][]Recommendation
+	for range pageCount {
 		selection.selectNextPage()
+		if len(selection.page) == 0 {
+			break
+		}
+		pages = append(pages, selection.page)
 	}
-	hasNext := len(selection.remaining) > 0
-	return Page{Recommendations: selection.page, HasNext: hasNext, IsFinal: selection.isFinal && hasNext}
-}
-
-func (matches Matches) containsDish(dishID string) bool {
-	_, ok := matches[dishID]
-	return ok
+	return Selection{Pages: pages, IsFinal: selection.isFinal}
 }
 
 func isWeatherMatch(match Match) bool      { return match.ByWeather }

@@ -30,15 +30,15 @@ func createCandidates(dishLists ...string) []Candidate {
 	return candidates
 }
 
-func formatPage(page Page) []string {
+func formatPage(page []Recommendation) []string {
 	var entries []string
-	for _, entry := range page.Recommendations {
+	for _, entry := range page {
 		entries = append(entries, entry.RestaurantID+" "+entry.DishID)
 	}
 	return entries
 }
 
-func TestSelectPage_Examples(t *testing.T) {
+func TestSelectPages_Examples(t *testing.T) {
 	for name, testCase := range map[string]struct{ dishLists, expected []string }{
 		"weather matches come first": {
 			[]string{"izakaya", "pajeon"}, []string{"1 pajeon", "0 izakaya"},
@@ -66,16 +66,16 @@ func TestSelectPage_Examples(t *testing.T) {
 		},
 	} {
 		t.Run(name, func(t *testing.T) {
-			actual := SelectPage(createCandidates(testCase.dishLists...), rainyNightMatches, 0)
-			assert.Equal(t, testCase.expected, formatPage(actual))
+			actual := SelectPages(createCandidates(testCase.dishLists...), rainyNightMatches, 1)
+			assert.Equal(t, testCase.expected, formatPage(actual.Pages[0]))
 		})
 	}
 }
 
-func TestSelectPage_NextPageOffersNextRestaurants(t *testing.T) {
+func TestSelectPages_NextPageOffersNextRestaurants(t *testing.T) {
 	candidates := createCandidates("pajeon", "pajeon", "izakaya", "izakaya")
 
-	assert.Equal(t, []string{"1 pajeon", "3 izakaya"}, formatPage(SelectPage(candidates, rainyNightMatches, 1)))
+	assert.Equal(t, []string{"1 pajeon", "3 izakaya"}, formatPage(SelectPages(candidates, rainyNightMatches, 2).Pages[1]))
 }
 
 func drawCandidates(t *rapid.T) []Candidate {
@@ -85,60 +85,57 @@ func drawCandidates(t *rapid.T) []Candidate {
 	return createCandidates(rapid.SliceOfN(dishList, 0, 40).Draw(t, "dishLists")...)
 }
 
-func TestSelectPage_PagesShowEveryMatchingRestaurantOnce(t *testing.T) {
+func TestSelectPages_ShowsEveryMatchingRestaurantOnce(t *testing.T) {
+	isMatching := func(dishID string) bool { return rainyNightMatches[dishID] != Match{} }
 	rapid.Check(t, func(t *rapid.T) {
 		candidates := drawCandidates(t)
 		var expected, actual []string
 		for _, candidate := range candidates {
-			if slices.ContainsFunc(candidate.DishIDs, rainyNightMatches.containsDish) {
+			if slices.ContainsFunc(candidate.DishIDs, isMatching) {
 				expected = append(expected, candidate.RestaurantID)
 			}
 		}
 
-		for pageIndex, hasNext := 0, true; hasNext; pageIndex++ {
-			page := SelectPage(candidates, rainyNightMatches, pageIndex)
-			for _, entry := range page.Recommendations {
-				actual = append(actual, entry.RestaurantID)
-			}
-			hasNext = page.HasNext
+		for _, entry := range slices.Concat(SelectPages(candidates, rainyNightMatches, len(candidates)).Pages...) {
+			actual = append(actual, entry.RestaurantID)
 		}
 
 		assert.ElementsMatch(t, expected, actual)
 	})
 }
 
-func TestSelectPage_HasAtMostFourDistinctMatchingDishes(t *testing.T) {
+func TestSelectPages_PageHasAtMostFourDistinctMatchingDishes(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
-		page := SelectPage(drawCandidates(t), rainyNightMatches, rapid.IntRange(0, 3).Draw(t, "pageIndex"))
-
-		assert.LessOrEqual(t, len(page.Recommendations), PageSize)
-		seen := map[string]bool{}
-		for _, entry := range page.Recommendations {
-			assert.Contains(t, rainyNightMatches, entry.DishID)
-			assert.NotContains(t, seen, entry.DishID)
-			seen[entry.DishID] = true
+		for _, page := range SelectPages(drawCandidates(t), rainyNightMatches, 3).Pages {
+			assert.LessOrEqual(t, len(page), PageSize)
+			seen := map[string]bool{}
+			for _, entry := range page {
+				assert.Contains(t, rainyNightMatches, entry.DishID)
+				assert.NotContains(t, seen, entry.DishID)
+				seen[entry.DishID] = true
+			}
 		}
 	})
 }
 
-func TestSelectPage_WeatherMatchesPrecedeTimeBandMatches(t *testing.T) {
+func TestSelectPages_WeatherMatchesPrecedeTimeBandMatches(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
-		entries := SelectPage(drawCandidates(t), rainyNightMatches, 0).Recommendations
-
-		for index := 1; index < len(entries); index++ {
-			assert.False(t, entries[index].IsWeatherMatch && !entries[index-1].IsWeatherMatch, "index %d", index)
+		for _, page := range SelectPages(drawCandidates(t), rainyNightMatches, 3).Pages {
+			for index := 1; index < len(page); index++ {
+				assert.False(t, page[index].IsWeatherMatch && !page[index-1].IsWeatherMatch, "index %d", index)
+			}
 		}
 	})
 }
 
-func TestSelectPage_FinalPageIsUnchangedByMoreCandidates(t *testing.T) {
+func TestSelectPages_FinalSelectionIsUnchangedByMoreCandidates(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		candidates := drawCandidates(t)
 		prefix := candidates[:rapid.IntRange(0, len(candidates)).Draw(t, "prefixLength")]
-		pageIndex := rapid.IntRange(0, 2).Draw(t, "pageIndex")
+		pageCount := rapid.IntRange(1, 3).Draw(t, "pageCount")
 
-		if actual := SelectPage(prefix, rainyNightMatches, pageIndex); actual.IsFinal {
-			assert.Equal(t, SelectPage(candidates, rainyNightMatches, pageIndex), actual)
+		if actual := SelectPages(prefix, rainyNightMatches, pageCount); actual.IsFinal {
+			assert.Equal(t, SelectPages(candidates, rainyNightMatches, pageCount), actual)
 		}
 	})
 }
