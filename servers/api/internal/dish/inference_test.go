@@ -9,15 +9,20 @@ import (
 	"matjjang.app/api/internal/catalog"
 )
 
+func createDish(id, nameKo, nameEn string, aliases ...string) Dish {
+	name := catalog.LocalizedName{Ko: nameKo, En: nameEn}
+	return Dish{DishSummary: catalog.DishSummary{ID: id, Name: name}, Aliases: aliases}
+}
+
 var testMatcher = NewMatcher([]Dish{
-	{ID: "kalguksu", NameKo: "칼국수", NameEn: "Kalguksu", Aliases: []string{"kalgooksoo"}},
-	{ID: "bossam", NameKo: "보쌈", NameEn: "Bossam", Aliases: []string{"수육"}},
-	{ID: "tangsuyuk", NameKo: "탕수육", NameEn: "Tangsuyuk"},
-	{ID: "hoe", NameKo: "회", NameEn: "Raw fish", Aliases: []string{"hoe"}},
-	{ID: "udon", NameKo: "우동", NameEn: "Udon"},
-	{ID: "cake", NameKo: "케이크", NameEn: "Cake"},
-	{ID: "steak", NameKo: "스테이크", NameEn: "Steak"},
-	{ID: "izakaya", NameKo: "이자카야", NameEn: "Izakaya"},
+	createDish("kalguksu", "칼국수", "Kalguksu", "kalgooksoo"),
+	createDish("bossam", "보쌈", "Bossam", "수육"),
+	createDish("tangsuyuk", "탕수육", "Tangsuyuk"),
+	createDish("hoe", "회", "Raw fish", "hoe"),
+	createDish("udon", "우동", "Udon"),
+	createDish("cake", "케이크", "Cake"),
+	createDish("steak", "스테이크", "Steak"),
+	createDish("izakaya", "이자카야", "Izakaya"),
 })
 
 func TestInferDishIDs_MatchesNames(t *testing.T) {

@@ -1,20 +1,24 @@
 package recommendation
 
-import "slices"
+import (
+	"slices"
+
+	"github.com/google/uuid"
+)
 
 // PageSize is the largest number of recommendations shown at once.
 const PageSize = 4
 
 // Candidate is a restaurant that may be recommended.
 type Candidate struct {
-	RestaurantID string
+	RestaurantID uuid.UUID
 	// DishIDs are the restaurant's tags, by descending count.
 	DishIDs []string
 }
 
 // Recommendation pairs a dish with a restaurant.
 type Recommendation struct {
-	RestaurantID   string
+	RestaurantID   uuid.UUID
 	DishID         string
 	IsWeatherMatch bool
 }

@@ -1,12 +1,13 @@
 package recommendation
 
 import (
+	"fmt"
 	"maps"
 	"slices"
-	"strconv"
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
 )
@@ -21,11 +22,11 @@ var rainyNightMatches = Matches{
 	"jokbal":       {ByTimeBand: true},
 }
 
-// createCandidates returns one candidate per space-separated list of dish ids, with its index as RestaurantID.
+// createCandidates returns one candidate per space-separated list of dish ids, with its index as the first byte of its id.
 func createCandidates(dishLists ...string) []Candidate {
 	candidates := make([]Candidate, len(dishLists))
 	for index, dishList := range dishLists {
-		candidates[index] = Candidate{RestaurantID: strconv.Itoa(index), DishIDs: strings.Fields(dishList)}
+		candidates[index] = Candidate{RestaurantID: uuid.UUID{byte(index)}, DishIDs: strings.Fields(dishList)}
 	}
 	return candidates
 }
@@ -33,7 +34,7 @@ func createCandidates(dishLists ...string) []Candidate {
 func formatPage(page []Recommendation) []string {
 	var entries []string
 	for _, entry := range page {
-		entries = append(entries, entry.RestaurantID+" "+entry.DishID)
+		entries = append(entries, fmt.Sprintf("%d %s", entry.RestaurantID[0], entry.DishID))
 	}
 	return entries
 }
@@ -89,7 +90,7 @@ func TestSelectPages_ShowsEveryMatchingRestaurantOnce(t *testing.T) {
 	isMatching := func(dishID string) bool { return rainyNightMatches[dishID] != Match{} }
 	rapid.Check(t, func(t *rapid.T) {
 		candidates := drawCandidates(t)
-		var expected, actual []string
+		var expected, actual []uuid.UUID
 		for _, candidate := range candidates {
 			if slices.ContainsFunc(candidate.DishIDs, isMatching) {
 				expected = append(expected, candidate.RestaurantID)

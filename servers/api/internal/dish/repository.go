@@ -1,0 +1,127 @@
+package dish
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+
+	"matjjang.app/api/internal/catalog"
+	"matjjang.app/api/internal/database"
+)
+
+// maxIndexedTagCount bounds restaurants.dish_ids, which must fit in an index entry.
+const maxIndexedTagCount = 64
+
+type repository struct {
+	db *database.DB
+}
+
+type restaurantRow struct {
+	ID       uuid.UUID
+	Name     string
+	Category catalog.Category
+}
+
+func (repository repository) loadTable(ctx context.Context) (Table, error) {
+	var rows []struct {
+		Summary catalog.DishSummary `gorm:"embedded"`
+		Aliases pq.StringArray      `gorm:"type:text[]"`
+	}
+	if err := repository.db.Session(ctx).Table("dishes").Order("id").Scan(&rows).Error; err != nil {
+		return Table{}, fmt.Errorf("load dishes: %w", err)
+	}
+	dishes := make([]Dish, len(rows))
+	for index, row := range rows {
+		dishes[index] = Dish{DishSummary: row.Summary, Aliases: row.Aliases}
+	}
+	return newTable(dishes), nil
+}
+
+func (repository repository) listTags(ctx context.Context, restaurantID uuid.UUID) ([]Tag, error) {
+	var tags []Tag
+	err := repository.db.Session(ctx).Raw(`
+		SELECT dish.id, dish.name_en, dish.name_ko, dish.category, tag.count
+		FROM dish_tags tag JOIN dishes dish ON dish.id = tag.dish_id
+		WHERE tag.restaurant_id = ?
+		ORDER BY tag.count DESC, dish.id`, restaurantID).Scan(&tags).Error
+	if err != nil {
+		return nil, fmt.Errorf("list tags of restaurant %s: %w", restaurantID, err)
+	}
+	return tags, nil
+}
+
+func (repository repository) replaceVisitDishes(ctx context.Context, visitID uuid.UUID, dishIDs []string) error {
+	session := repository.db.Session(ctx)
+	if err := session.Exec("DELETE FROM visit_dishes WHERE visit_id = ?", visitID).Error; err != nil {
+		return fmt.Errorf("delete dishes of visit %s: %w", visitID, err)
+	}
+	err := session.Exec(`
+		INSERT INTO visit_dishes (visit_id, dish_id) SELECT ?, unnest(?::text[])
+		ON CONFLICT DO NOTHING`, visitID, pq.Array(dishIDs)).Error
+	if err != nil {
+		return fmt.Errorf("insert dishes of visit %s: %w", visitID, err)
+	}
+	return nil
+}
+
+// lockRestaurants serialises recounts, so that each one sees the visits of those before it.
+func (repository repository) lockRestaurants(ctx context.Context, restaurantIDs []uuid.UUID) ([]restaurantRow, error) {
+	var rows []restaurantRow
+	err := repository.db.Session(ctx).Raw(`
+		SELECT id, name, category FROM restaurants WHERE id = ANY(?) AND merged_into IS NULL
+		ORDER BY id FOR NO KEY UPDATE`, pq.Array(restaurantIDs)).Scan(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock %d restaurants: %w", len(restaurantIDs), err)
+	}
+	return rows, nil
+}
+
+// A visit that a merge removed still counts, because its user did not withdraw it.
+const insertTagsQuery = `
+	INSERT INTO dish_tags (restaurant_id, dish_id, count)
+	SELECT restaurant_id, dish_id, count(*) FROM (
+		SELECT DISTINCT visit.restaurant_id, choice.dish_id, visit.user_id
+		FROM visits visit JOIN visit_dishes choice ON choice.visit_id = visit.id
+		WHERE visit.restaurant_id = ANY(@restaurantIDs) AND (visit.status <> 'removed' OR visit.merged_into IS NOT NULL)
+		UNION ALL
+		SELECT restaurant_id, dish_id, NULL
+		FROM unnest(CAST(@impliedRestaurantIDs AS uuid[]), CAST(@impliedDishIDs AS text[])) implied (restaurant_id, dish_id)
+		WHERE dish_id IN (SELECT id FROM dishes)
+	) vote
+	GROUP BY restaurant_id, dish_id`
+
+const copyTagsQuery = `
+	UPDATE restaurants SET dish_ids = tagged.dish_ids
+	FROM (
+		SELECT id, ARRAY(
+			SELECT dish_id FROM dish_tags WHERE restaurant_id = target.id ORDER BY count DESC, dish_id LIMIT @maxTagCount
+		) AS dish_ids
+		FROM unnest(CAST(@restaurantIDs AS uuid[])) target (id)
+	) tagged
+	WHERE restaurants.id = tagged.id AND restaurants.dish_ids <> tagged.dish_ids`
+
+func (repository repository) replaceTags(ctx context.Context, restaurantIDs []uuid.UUID, implied map[uuid.UUID][]string) error {
+	var impliedRestaurantIDs []uuid.UUID
+	var impliedDishIDs []string
+	for restaurantID, dishIDs := range implied {
+		for _, dishID := range dishIDs {
+			impliedRestaurantIDs = append(impliedRestaurantIDs, restaurantID)
+			impliedDishIDs = append(impliedDishIDs, dishID)
+		}
+	}
+	arguments := map[string]any{
+		"restaurantIDs":        pq.Array(restaurantIDs),
+		"impliedRestaurantIDs": pq.Array(impliedRestaurantIDs),
+		"impliedDishIDs":       pq.Array(impliedDishIDs),
+		"maxTagCount":          maxIndexedTagCount,
+	}
+	const deleteTagsQuery = "DELETE FROM dish_tags WHERE restaurant_id = ANY(@restaurantIDs)"
+	for _, query := range []string{deleteTagsQuery, insertTagsQuery, copyTagsQuery} {
+		if err := repository.db.Session(ctx).Exec(query, arguments).Error; err != nil {
+			return fmt.Errorf("replace tags of %d restaurants: %w", len(restaurantIDs), err)
+		}
+	}
+	return nil
+}
