@@ -22,12 +22,13 @@ type Dependencies struct {
 	Feed           *feed.Service
 }
 
-// Service implements the use cases of this package.
+// Service creates and reads restaurants. A guest's viewerID is uuid.Nil.
 type Service struct {
 	Dependencies
+	repository repository
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
+	return &Service{Dependencies: dependencies, repository: repository{db: dependencies.DB}}
 }
