@@ -308,7 +308,3 @@ INSERT INTO dish_rules (dish_id, time_bands, applies_overnight, excluded_conditi
     ('jeoneo', '{lunch,dinner}', false, '{}', '{9,10,11}'),
     ('daeha-gui', '{lunch,dinner}', false, '{}', '{9,10,11}'),
     ('chueo-tang', '{lunch,dinner}', false, '{}', '{9,10,11}');
-
--- +goose Down
-DROP TABLE dish_rules;
-DROP TABLE dishes;

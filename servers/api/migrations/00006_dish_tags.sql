@@ -12,3 +12,8 @@ CREATE TABLE dish_tags (
     count         integer NOT NULL CHECK (count > 0),
     PRIMARY KEY (restaurant_id, dish_id)
 );
+
+-- The ranking in range reads only this index. Latitude is cut into strips of 1/200 degree (556 m), so that
+-- a search reads one longitude interval per strip instead of every restaurant at its latitude.
+CREATE INDEX restaurants_nearby ON restaurants (floor(lat * 200), lng)
+    INCLUDE (lat, elo, ranker_count, id, category, dish_ids) WHERE is_eligible;

@@ -1,0 +1,44 @@
+package home
+
+import (
+	"cmp"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"matjjang.app/api/internal/catalog"
+	"matjjang.app/api/internal/recommendation"
+)
+
+// ownRestaurant is a ranked, unranked or favourite restaurant of the viewer.
+type ownRestaurant struct {
+	ID        uuid.UUID
+	Category  catalog.Category
+	DishIDs   []string
+	DistanceM float64
+	Relation  Relation
+	Position  *int
+}
+
+// selectPersonal applies the community's selection to own, which is in ranking order.
+// If no dish matches, it returns the nearest restaurants of a known category, each with an empty DishID.
+func selectPersonal(own []ownRestaurant, matches recommendation.Matches) []recommendation.Recommendation {
+	candidates := make([]recommendation.Candidate, len(own))
+	for index, restaurant := range own {
+		candidates[index] = recommendation.Candidate{RestaurantID: restaurant.ID, DishIDs: restaurant.DishIDs}
+	}
+	if pages := recommendation.SelectPages(candidates, matches, 1).Pages; len(pages) > 0 {
+		return pages[0]
+	}
+
+	byDistance := slices.SortedStableFunc(slices.Values(own), func(first, second ownRestaurant) int {
+		return cmp.Compare(first.DistanceM, second.DistanceM)
+	})
+	var nearest []recommendation.Recommendation
+	for _, restaurant := range byDistance {
+		if restaurant.Category != catalog.CategoryOther && len(nearest) < recommendation.PageSize {
+			nearest = append(nearest, recommendation.Recommendation{RestaurantID: restaurant.ID})
+		}
+	}
+	return nearest
+}
