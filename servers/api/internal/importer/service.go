@@ -1,16 +1,32 @@
+// Package importer turns saved lists from other map apps into unranked visits.
 package importer
 
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"net/http"
+	"time"
 
+	"github.com/google/uuid"
+
+	"matjjang.app/api/internal/apperror"
 	"matjjang.app/api/internal/catalog"
 	"matjjang.app/api/internal/clock"
 	"matjjang.app/api/internal/database"
+	"matjjang.app/api/internal/importer/fetch"
+	"matjjang.app/api/internal/importer/savedlist"
 	"matjjang.app/api/internal/ranking"
 	"matjjang.app/api/internal/restaurant"
 )
+
+// The largest inputs, in bytes.
+const (
+	MaxFileBytes = 50 << 20
+	MaxTextBytes = 1 << 20
+)
+
+const maxDailyJobCount = 30
 
 // Dependencies are the collaborators of Service.
 type Dependencies struct {
@@ -23,17 +39,118 @@ type Dependencies struct {
 	Ranking     *ranking.Service
 }
 
-// Service implements the use cases of this package.
+// Service creates, processes, reviews and confirms import jobs.
 type Service struct {
 	Dependencies
+	providerClient *fetch.Client
+	jobs           jobRepository
+	items          itemRepository
+	candidates     candidateRepository
+	links          linkRepository
+	// jobCreated wakes this replica's worker before its next poll.
+	jobCreated chan struct{}
 }
 
-// NewService returns a Service.
+// NewService returns a Service. Jobs stay in StatusParsing until RunWorker or ProcessNextJob runs.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
+	return &Service{
+		Dependencies:   dependencies,
+		providerClient: fetch.NewClient(dependencies.HTTPClient),
+		jobs:           jobRepository{dependencies.DB},
+		items:          itemRepository{dependencies.DB},
+		candidates:     candidateRepository{dependencies.DB},
+		links:          linkRepository{dependencies.DB},
+		jobCreated:     make(chan struct{}, 1),
+	}
 }
 
-// RunWorker processes background work until ctx is cancelled.
-func (service *Service) RunWorker(ctx context.Context) {
-	<-ctx.Done()
+// CreateJob stores input for the worker and returns the job's id.
+func (service *Service) CreateJob(ctx context.Context, userID uuid.UUID, source savedlist.Provider, input Input) (uuid.UUID, error) {
+	job := Job{ID: uuid.New(), UserID: userID, Source: source, Status: StatusParsing, CreatedAt: service.Clock.Now()}
+	err := service.runWithUserLock(ctx, userID, func(ctx context.Context) error {
+		jobCount, err := service.jobs.countCreatedAfter(ctx, userID, job.CreatedAt.Add(-24*time.Hour))
+		if err != nil {
+			return err
+		}
+		if jobCount >= maxDailyJobCount {
+			return apperror.New(apperror.KindRateLimited, "import_limit_reached", "limit is %d imports in 24 hours", maxDailyJobCount)
+		}
+		return service.jobs.insert(ctx, job, input)
+	})
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("create import: %w", err)
+	}
+	select {
+	case service.jobCreated <- struct{}{}:
+	default:
+	}
+	return job.ID, nil
+}
+
+// ListJobs returns the user's latest jobs, newest first.
+func (service *Service) ListJobs(ctx context.Context, userID uuid.UUID) ([]JobSummary, error) {
+	return service.jobs.listSummaries(ctx, userID)
+}
+
+// GetJob returns one of the user's jobs with all its items.
+func (service *Service) GetJob(ctx context.Context, userID, jobID uuid.UUID) (Job, ItemSet, error) {
+	job, err := service.jobs.get(ctx, userID, jobID)
+	if err != nil || job.Status == StatusParsing {
+		return job, ItemSet{}, err
+	}
+	items, err := service.items.listByJob(ctx, jobID)
+	if err != nil {
+		return job, ItemSet{}, err
+	}
+	itemSet, err := service.buildItemSet(ctx, userID, items)
+	return job, itemSet, err
+}
+
+// DeleteJob cancels or deletes a job, with its input and items. Visits that it added stay.
+func (service *Service) DeleteJob(ctx context.Context, userID, jobID uuid.UUID) error {
+	return service.runWithUserLock(ctx, userID, func(ctx context.Context) error {
+		if _, err := service.jobs.get(ctx, userID, jobID); err != nil {
+			return err
+		}
+		return service.jobs.delete(ctx, jobID)
+	})
+}
+
+// runWithUserLock runs operation in a transaction that excludes the user's other import writes.
+func (service *Service) runWithUserLock(ctx context.Context, userID uuid.UUID, operation func(ctx context.Context) error) error {
+	return service.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := service.DB.LockKey(ctx, "imports:"+userID.String()); err != nil {
+			return fmt.Errorf("lock imports of user %s: %w", userID, err)
+		}
+		return operation(ctx)
+	})
+}
+
+// runOnParsedJob is runWithUserLock for one of the user's jobs that has items.
+func (service *Service) runOnParsedJob(ctx context.Context, userID, jobID uuid.UUID, operation func(ctx context.Context) error) error {
+	return service.runWithUserLock(ctx, userID, func(ctx context.Context) error {
+		job, err := service.jobs.get(ctx, userID, jobID)
+		if err != nil {
+			return err
+		}
+		if job.Status != StatusReview && job.Status != StatusDone {
+			return apperror.New(apperror.KindConflict, "import_not_in_review", "import %s has status %q", jobID, job.Status)
+		}
+		return operation(ctx)
+	})
+}
+
+func (service *Service) buildItemSet(ctx context.Context, userID uuid.UUID, items []*Item) (ItemSet, error) {
+	var restaurantIDs []uuid.UUID
+	isListed := map[uuid.UUID]bool{}
+	for _, item := range items {
+		for _, restaurantID := range item.listRestaurantIDs() {
+			if !isListed[restaurantID] {
+				isListed[restaurantID] = true
+				restaurantIDs = append(restaurantIDs, restaurantID)
+			}
+		}
+	}
+	summaries, err := service.Catalog.LoadRankedSummaries(ctx, userID, restaurantIDs)
+	return ItemSet{Items: items, Restaurants: summaries.InOrder(restaurantIDs)}, err
 }
