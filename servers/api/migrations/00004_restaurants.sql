@@ -49,7 +49,8 @@ CREATE INDEX restaurants_position ON restaurants (lat, lng);
 CREATE INDEX restaurants_neighbourhood_rank ON restaurants (neighbourhood_id, elo DESC, ranker_count DESC, id)
     INCLUDE (lat, lng, category) WHERE is_eligible;
 CREATE INDEX restaurants_overall_rank ON restaurants (elo DESC)
-    INCLUDE (id, lat, lng, category, neighbourhood_id, search_name, dish_ids) WHERE is_eligible;
+    INCLUDE (id, lat, lng, category, neighbourhood_id, search_name, dish_ids, is_closed, is_eligible, ranker_count)
+    WHERE is_eligible;
 CREATE INDEX restaurants_ranked_neighbourhood ON restaurants (neighbourhood_id) WHERE ranker_count > 0;
 CREATE INDEX restaurants_nearby_search ON restaurants (lat, lng)
     INCLUDE (id, search_name, dish_ids, is_closed, is_eligible, elo, ranker_count) WHERE is_public AND merged_into IS NULL;

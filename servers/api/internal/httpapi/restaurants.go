@@ -4,9 +4,11 @@ import (
 	"context"
 
 	"matjjang.app/api/internal/catalog"
+	"matjjang.app/api/internal/dish"
 	"matjjang.app/api/internal/geo"
 	"matjjang.app/api/internal/httpapi/openapi"
 	"matjjang.app/api/internal/restaurant"
+	"matjjang.app/api/internal/similarity"
 )
 
 func (h handlers) CreateRestaurant(ctx context.Context, request openapi.CreateRestaurantRequestObject) (openapi.CreateRestaurantResponseObject, error) {
@@ -22,4 +24,41 @@ func (h handlers) CreateRestaurant(ctx context.Context, request openapi.CreateRe
 		return nil, err
 	}
 	return openapi.CreateRestaurant201JSONResponse{ID: restaurantID}, nil
+}
+
+func (h handlers) GetRestaurant(ctx context.Context, request openapi.GetRestaurantRequestObject) (openapi.GetRestaurantResponseObject, error) {
+	detail, err := h.Restaurants.GetDetail(ctx, getUserID(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetRestaurant200JSONResponse{
+		ID:                 detail.Summary.ID,
+		Summary:            toRestaurantSummary(detail.Summary),
+		Elo:                detail.Statistics.Elo,
+		ComparisonCount:    detail.Statistics.ComparisonCount,
+		RankerCount:        detail.Summary.RankerCount,
+		MissingRankerCount: detail.CountMissingRankers(),
+		CategoryRank:       detail.Statistics.CategoryRank,
+		IsFavourite:        detail.Statistics.IsFavourite,
+		DishTags:           mapSlice(detail.DishTags, toDishTag),
+		TwinRankings:       mapSlice(detail.TwinRankings, toTwinRanking),
+		PostCount:          detail.PostCount,
+	}, nil
+}
+
+func (h handlers) ListProbableDuplicates(ctx context.Context, request openapi.ListProbableDuplicatesRequestObject) (openapi.ListProbableDuplicatesResponseObject, error) {
+	point := geo.Point{Lat: request.Params.Lat, Lng: request.Params.Lng}
+	duplicates, err := h.Restaurants.ListProbableDuplicates(ctx, getUserID(ctx), request.Params.Name, point)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListProbableDuplicates200JSONResponse{Restaurants: mapSlice(duplicates, toRestaurantSummary)}, nil
+}
+
+func toDishTag(tag dish.Tag) openapi.DishTag {
+	return openapi.DishTag{Dish: toDishSummary(tag.Dish), Count: tag.Count}
+}
+
+func toTwinRanking(ranking similarity.TwinRanking) openapi.TwinRanking {
+	return openapi.TwinRanking{User: toUserSummary(ranking.User), Score: ranking.Score, Overlap: ranking.Overlap, Position: ranking.Position}
 }

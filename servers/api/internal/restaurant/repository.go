@@ -13,6 +13,7 @@ import (
 	"matjjang.app/api/internal/catalog"
 	"matjjang.app/api/internal/database"
 	"matjjang.app/api/internal/geo"
+	"matjjang.app/api/internal/matching"
 )
 
 const insertBatchSize = 500
@@ -83,6 +84,52 @@ func (repository repository) findPrivateName(ctx context.Context, userID, restau
 		return nil, nil
 	}
 	return &names[0], nil
+}
+
+func (repository repository) getStatistics(ctx context.Context, viewerID, restaurantID uuid.UUID) (Statistics, error) {
+	var statistics Statistics
+	err := repository.db.Session(ctx).Raw(`
+		SELECT elo, comparison_count,
+			CASE WHEN is_eligible THEN (
+				SELECT count(*) + 1 FROM restaurants rival
+				WHERE rival.is_eligible AND rival.city = restaurant.city AND rival.category = restaurant.category
+					AND rival.elo >= restaurant.elo
+					AND (rival.elo, rival.ranker_count, restaurant.id) > (restaurant.elo, restaurant.ranker_count, rival.id)
+			) END AS category_rank,
+			EXISTS (SELECT FROM favourites WHERE user_id = ? AND restaurant_id = restaurant.id) AS is_favourite
+		FROM restaurants restaurant
+		WHERE id = ?`, viewerID, restaurantID).Scan(&statistics).Error
+	if err != nil {
+		return Statistics{}, fmt.Errorf("get statistics of restaurant %s: %w", restaurantID, err)
+	}
+	return statistics, nil
+}
+
+// listCandidates returns the restaurants in box that the viewer may see, under the names that the viewer sees.
+func (repository repository) listCandidates(ctx context.Context, viewerID uuid.UUID, box geo.Box) ([]matching.Candidate, error) {
+	var rows []struct {
+		ID    string
+		Name  *string
+		Point geo.Point `gorm:"embedded"`
+	}
+	arguments := toBoxArguments(box)
+	arguments["viewerID"] = viewerID
+	err := repository.db.Session(ctx).Raw(`
+		SELECT id, lat, lng, CASE WHEN is_public THEN name ELSE (
+			SELECT name FROM private_restaurant_names WHERE restaurant_id = restaurants.id AND user_id = @viewerID
+		) END AS name
+		FROM restaurants
+		WHERE lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east AND merged_into IS NULL`, arguments).Scan(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("list duplicate candidates: %w", err)
+	}
+	var candidates []matching.Candidate
+	for _, row := range rows {
+		if row.Name != nil {
+			candidates = append(candidates, matching.Candidate{ID: row.ID, Name: *row.Name, Position: row.Point})
+		}
+	}
+	return candidates, nil
 }
 
 // toBoxArguments returns the named query arguments south, west, north and east.

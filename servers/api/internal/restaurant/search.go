@@ -1,0 +1,140 @@
+package restaurant
+
+import (
+	"context"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"matjjang.app/api/internal/catalog"
+	"matjjang.app/api/internal/dish"
+	"matjjang.app/api/internal/geo"
+	"matjjang.app/api/internal/searchtext"
+)
+
+const (
+	nearbyRadiusM = 3000
+	// maxSectionSize applies to the nearby results, to the others, and to the viewer's private ones.
+	maxSectionSize = 20
+	// minPartialDishBytes lets a dish match on part of a spelling from two Hangul syllables or four Latin letters.
+	minPartialDishBytes = 4
+)
+
+// SearchResult is a restaurant whose name or one of whose dishes matches a query.
+type SearchResult struct {
+	Restaurant  catalog.Summary
+	IsNearby    bool
+	MatchedDish *catalog.DishSummary
+}
+
+// searchTerms are a normalised query and the dishes that it names.
+type searchTerms struct {
+	text    string
+	dishIDs []string
+}
+
+type searchHit struct {
+	ID uuid.UUID
+	// MatchedDishID is empty if only the name matches.
+	MatchedDishID string
+}
+
+// Search returns the matches within nearbyRadiusM of center, then the best of the rest. center may be nil.
+func (service *Service) Search(ctx context.Context, viewerID uuid.UUID, query string, center *geo.Point) ([]SearchResult, error) {
+	text := searchtext.Normalize(query)
+	if text == "" {
+		return nil, nil
+	}
+	dishes, err := service.Dishes.GetTable(ctx)
+	if err != nil {
+		return nil, err
+	}
+	hits, err := service.listHits(ctx, viewerID, searchTerms{text: text, dishIDs: matchDishIDs(dishes.Dishes, text)}, center)
+	if err != nil {
+		return nil, err
+	}
+	restaurantIDs := make([]uuid.UUID, len(hits))
+	for index, hit := range hits {
+		restaurantIDs[index] = hit.ID
+	}
+	summaries, err := service.Catalog.LoadRankedSummaries(ctx, viewerID, restaurantIDs)
+	if err != nil {
+		return nil, err
+	}
+
+	var nearbyResults, otherResults []SearchResult
+	for _, hit := range hits {
+		summary, isPending := summaries[hit.ID]
+		if !isPending {
+			continue
+		}
+		// A restaurant can be a hit twice: under its public name and under the viewer's own.
+		delete(summaries, hit.ID)
+		result := SearchResult{Restaurant: summary, IsNearby: center != nil && geo.DistanceM(*center, summary.Point) <= nearbyRadiusM}
+		if matchedDish, ok := dishes.Find(hit.MatchedDishID); ok {
+			result.MatchedDish = &matchedDish.DishSummary
+		}
+		if result.IsNearby {
+			nearbyResults = append(nearbyResults, result)
+		} else {
+			otherResults = append(otherResults, result)
+		}
+	}
+	return append(nearbyResults, otherResults...), nil
+}
+
+func (service *Service) listHits(ctx context.Context, viewerID uuid.UUID, terms searchTerms, center *geo.Point) ([]searchHit, error) {
+	var nearbyHits []searchHit
+	if center != nil {
+		var err error
+		if nearbyHits, err = service.repository.searchNearby(ctx, terms, *center); err != nil {
+			return nil, err
+		}
+	}
+	otherHits, err := service.repository.searchElsewhere(ctx, terms, center)
+	if err != nil {
+		return nil, err
+	}
+	privateHits, err := service.searchPrivateNames(ctx, viewerID, terms.text)
+	if err != nil {
+		return nil, err
+	}
+	return slices.Concat(nearbyHits, otherHits, privateHits), nil
+}
+
+// searchPrivateNames matches the viewer's own wording of the restaurants that they imported.
+func (service *Service) searchPrivateNames(ctx context.Context, viewerID uuid.UUID, text string) ([]searchHit, error) {
+	if viewerID == uuid.Nil {
+		return nil, nil
+	}
+	privateNames, err := service.repository.listPrivateNames(ctx, viewerID)
+	if err != nil {
+		return nil, err
+	}
+	var hits []searchHit
+	for _, privateName := range privateNames {
+		if len(hits) < maxSectionSize && strings.Contains(searchtext.Normalize(privateName.Name), text) {
+			hits = append(hits, searchHit{ID: privateName.RestaurantID})
+		}
+	}
+	return hits, nil
+}
+
+// matchDishIDs returns the dishes with a spelling that equals text or, if text is long enough, contains it.
+// Exact matches come first.
+func matchDishIDs(dishes []dish.Dish, text string) []string {
+	var exactIDs, partialIDs []string
+	for _, candidate := range dishes {
+		spellings := append([]string{candidate.Name.Ko, candidate.Name.En}, candidate.Aliases...)
+		for index, spelling := range spellings {
+			spellings[index] = searchtext.Normalize(spelling)
+		}
+		if slices.Contains(spellings, text) {
+			exactIDs = append(exactIDs, candidate.ID)
+		} else if len(text) >= minPartialDishBytes && strings.Contains(strings.Join(spellings, " "), text) {
+			partialIDs = append(partialIDs, candidate.ID)
+		}
+	}
+	return append(exactIDs, partialIDs...)
+}

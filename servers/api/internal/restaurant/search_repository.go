@@ -1,0 +1,103 @@
+package restaurant
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+
+	"matjjang.app/api/internal/geo"
+)
+
+const (
+	// topRatedScanSize is how many of the best restaurants are scanned, so that a common word finds its best matches.
+	topRatedScanSize = 10_000
+	// maxIndexedMatchCount is how many matches each GIN index supplies, so that a rare word finds all of them.
+	maxIndexedMatchCount = 400
+)
+
+// Fragments of the two search queries. strpos, unlike LIKE, gives % and _ no meaning.
+const (
+	isSearchable = `is_public AND merged_into IS NULL`
+	isMatch      = `(strpos(search_name, @text) > 0 OR dish_ids && CAST(@dishIDs AS text[]))`
+	matchColumns = `id, lat, lng, search_name, dish_ids, is_closed, is_eligible, elo, ranker_count`
+	hitColumns   = `id, (
+		SELECT dish_id FROM unnest(CAST(@dishIDs AS text[])) dish_id WHERE dish_id = ANY(dish_ids) LIMIT 1
+	) AS matched_dish_id`
+	hitOrder = `is_closed, search_name = @text DESC, is_eligible DESC, elo DESC, ranker_count DESC, id`
+)
+
+type privateName struct {
+	RestaurantID uuid.UUID
+	Name         string
+}
+
+func (repository repository) searchNearby(ctx context.Context, terms searchTerms, center geo.Point) ([]searchHit, error) {
+	arguments := toBoxArguments(geo.BoundingBox(center, nearbyRadiusM))
+	addSearchArguments(arguments, terms, &center)
+	var hits []searchHit
+	err := repository.db.Session(ctx).Raw(`
+		SELECT `+hitColumns+` FROM restaurants
+		WHERE `+isSearchable+` AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east
+			AND `+isMatch+` AND distance_m(lat, lng, @lat, @lng) <= @radiusM
+		ORDER BY `+hitOrder+`
+		LIMIT @limit`, arguments).Scan(&hits).Error
+	if err != nil {
+		return nil, fmt.Errorf("search nearby restaurants: %w", err)
+	}
+	return hits, nil
+}
+
+// searchElsewhere returns matches farther than nearbyRadiusM from center, or anywhere if center is nil.
+func (repository repository) searchElsewhere(ctx context.Context, terms searchTerms, center *geo.Point) ([]searchHit, error) {
+	arguments := map[string]any{"scanSize": topRatedScanSize, "maxMatchCount": maxIndexedMatchCount}
+	addSearchArguments(arguments, terms, center)
+	var hits []searchHit
+	// MATERIALIZED hides LIMIT from the planner, which would otherwise expect a table scan to end early.
+	err := repository.db.Session(ctx).Raw(`
+		WITH name_matches AS MATERIALIZED (
+			SELECT `+matchColumns+` FROM restaurants
+			WHERE `+isSearchable+` AND strpos(search_name, @text) > 0
+				AND (list_bigrams(search_name) || string_to_array(search_name, NULL)) @> CASE
+					WHEN char_length(@text) = 1 THEN string_to_array(@text, NULL) ELSE list_bigrams(@text)
+				END
+		), dish_matches AS MATERIALIZED (
+			SELECT `+matchColumns+` FROM restaurants WHERE `+isSearchable+` AND dish_ids && CAST(@dishIDs AS text[])
+		), top_rated AS (
+			SELECT `+matchColumns+` FROM restaurants WHERE is_eligible ORDER BY elo DESC LIMIT @scanSize
+		)
+		SELECT `+hitColumns+` FROM (
+			(SELECT * FROM name_matches LIMIT @maxMatchCount)
+			UNION (SELECT * FROM dish_matches LIMIT @maxMatchCount)
+			UNION (SELECT * FROM top_rated WHERE `+isMatch+` LIMIT @maxMatchCount)
+		) matches
+		WHERE CAST(@lat AS float8) IS NULL OR distance_m(lat, lng, @lat, @lng) > @radiusM
+		ORDER BY `+hitOrder+`
+		LIMIT @limit`, arguments).Scan(&hits).Error
+	if err != nil {
+		return nil, fmt.Errorf("search restaurants elsewhere: %w", err)
+	}
+	return hits, nil
+}
+
+func (repository repository) listPrivateNames(ctx context.Context, userID uuid.UUID) ([]privateName, error) {
+	var names []privateName
+	err := repository.db.Session(ctx).Raw(`
+		SELECT restaurant_id, private_name.name FROM private_restaurant_names private_name
+		JOIN restaurants ON restaurants.id = restaurant_id
+		WHERE user_id = ? AND merged_into IS NULL`, userID).Scan(&names).Error
+	if err != nil {
+		return nil, fmt.Errorf("list private names of user %s: %w", userID, err)
+	}
+	return names, nil
+}
+
+func addSearchArguments(arguments map[string]any, terms searchTerms, center *geo.Point) {
+	arguments["text"], arguments["dishIDs"] = terms.text, pq.Array(terms.dishIDs)
+	arguments["radiusM"], arguments["limit"] = nearbyRadiusM, maxSectionSize
+	arguments["lat"], arguments["lng"] = nil, nil
+	if center != nil {
+		arguments["lat"], arguments["lng"] = center.Lat, center.Lng
+	}
+}
