@@ -67,7 +67,7 @@ export const social = {
     followers: {
       tab: 'Followers',
       emptyTitle: 'No followers yet',
-      emptyMessage: 'Posting ranked places helps people find a profile.',
+      emptyMessage: 'Post the places you rank, so that people can find you.',
     },
     following: {
       tab: 'Following',
@@ -106,7 +106,9 @@ export const social = {
     seeAll: 'See all taste twins',
   },
   profile: {
+    title: 'Profile',
     ownTitle: 'Me',
+    goBack: 'Go back',
     settings: 'Settings',
     menu: 'Profile options',
     ranked: 'ranked',

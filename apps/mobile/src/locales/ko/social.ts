@@ -107,7 +107,9 @@ export const social: typeof english = {
     seeAll: '입맛 쌍둥이 전체 보기',
   },
   profile: {
+    title: '프로필',
     ownTitle: '내 정보',
+    goBack: '돌아가기',
     settings: '설정',
     menu: '프로필 메뉴',
     ranked: '랭킹',

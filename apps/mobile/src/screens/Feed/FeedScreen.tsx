@@ -1,3 +1,39 @@
-export function FeedScreen(): null {
-  return null;
+import { faUserGroup } from '@fortawesome/free-solid-svg-icons/faUserGroup';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GuestState } from '../../components/GuestState';
+import { IconButton } from '../../components/IconButton';
+import { LargeTitleHeader } from '../../components/LargeTitleHeader';
+import { Screen } from '../../components/Screen';
+import { useAuth } from '../../contexts/AuthContext';
+import { PostMenuProvider } from '../../contexts/PostMenuContext';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { FeedList } from './FeedList';
+
+export function FeedScreen(): ReactElement {
+  const { t } = useTranslation('social');
+  const { isSignedIn } = useAuth();
+  const navigation = useRootNavigation();
+
+  const twinsButton = isSignedIn && (
+    <IconButton
+      variant="round"
+      icon={faUserGroup}
+      label={t('twins.title')}
+      onPress={() => navigation.navigate('Twins')}
+    />
+  );
+
+  return (
+    <Screen header={<LargeTitleHeader title={t('feed.title')} actions={twinsButton} />}>
+      {isSignedIn ? (
+        <PostMenuProvider>
+          <FeedList />
+        </PostMenuProvider>
+      ) : (
+        <GuestState feature="feed" />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRootNavigation } from '../navigation/useRootNavigation';
+import type { UserListItem } from '../services/apiTypes';
+import { Avatar } from './Avatar';
+import { FollowButton } from './FollowButton';
+import { RankRow } from './RankRow';
+
+export function FollowRow({ item }: { item: UserListItem }): ReactElement {
+  const { t } = useTranslation('social');
+  const navigation = useRootNavigation();
+  const { user, rankedCount, isFollowing } = item;
+
+  return (
+    <RankRow
+      leading={<Avatar user={user} />}
+      title={user.nickname}
+      subtitle={t('follow.rankedCount', { count: rankedCount })}
+      trailing={<FollowButton user={user} isFollowing={isFollowing} size="small" />}
+      onPress={() => navigation.push('Profile', { userId: user.id })}
+    />
+  );
+}
