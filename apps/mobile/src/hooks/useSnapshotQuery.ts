@@ -12,6 +12,8 @@ interface SnapshotQueryOptions<Data> {
   refetchInterval?: number;
   /** Pass false for a filtered result, which should not replace the snapshot. */
   shouldSaveSnapshot?: boolean;
+  /** Returns the snapshot whenever `queryKey` has no data, and not only while offline. */
+  shouldShowSnapshotWhileLoading?: boolean;
 }
 
 export interface SnapshotQuery<Data> {
@@ -32,6 +34,7 @@ export interface SnapshotQuery<Data> {
 export function useSnapshotQuery<Data>({
   snapshotName,
   shouldSaveSnapshot = true,
+  shouldShowSnapshotWhileLoading = false,
   ...options
 }: SnapshotQueryOptions<Data>): SnapshotQuery<Data> {
   const queryClient = useQueryClient();
@@ -48,7 +51,7 @@ export function useSnapshotQuery<Data>({
   }, [queryClient, snapshotName, shouldSaveSnapshot, data, dataUpdatedAt, isPlaceholderData]);
 
   const snapshot =
-    data === undefined && (isOffline || isNetworkFailure(error))
+    data === undefined && (shouldShowSnapshotWhileLoading || isOffline || isNetworkFailure(error))
       ? queryClient.getQueryData<Data>([...queryKeys.snapshot, snapshotName])
       : undefined;
 
