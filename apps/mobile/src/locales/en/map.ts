@@ -1,1 +1,31 @@
-export const map = {};
+export const map = {
+  title: 'Map',
+  label: 'Map of ranked places',
+  search: 'Search restaurants or dishes',
+  cluster: '{{count}} places, zoom in',
+  sameSpot: '{{count}} places here',
+  legend: { label: 'Rank in neighbourhood', top3: 'Top 3', top10: 'Top 10', other: 'Others' },
+  status: {
+    loading: 'Finding places',
+    failed: "Couldn't load places",
+    empty: 'No ranked places here yet',
+    emptyCategory: 'Nothing here in this category',
+    showAll: 'Show all',
+    zoomOut: 'Zoom out',
+    noOrigin: 'Where are you eating?',
+    pickNeighbourhood: 'Pick a neighbourhood',
+  },
+  location: {
+    action: 'My location',
+    denied: 'Location is off',
+    deniedMessage: 'Allow location in your phone settings to see where you are on the map.',
+    openSettings: 'Open settings',
+    unavailable: "Couldn't find your location",
+  },
+  card: { register: "I've been here" },
+  list: {
+    notice: "The map isn't available on this phone, so here are the best places around you.",
+    noOriginMessage: 'Pick a neighbourhood to see its best places.',
+    emptyMessage: 'A place appears here once three people have ranked it.',
+  },
+};

@@ -1,3 +1,8 @@
-export function MapScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { usePlatformServices } from '../../contexts/PlatformServicesContext';
+import { PinList } from './PinList';
+import { PinMap } from './PinMap';
+
+export function MapScreen(): ReactElement {
+  return usePlatformServices().map.isAvailable ? <PinMap /> : <PinList />;
 }

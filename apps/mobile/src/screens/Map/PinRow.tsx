@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { RankRow } from '../../components/RankRow';
+import { RestaurantArtwork } from '../../components/RestaurantArtwork';
+import type { MapPin } from '../../services/apiTypes';
+import { usePinLabels } from './usePinLabels';
+
+interface PinRowProps {
+  pin: MapPin;
+  rank?: number;
+  onPress: () => void;
+}
+
+export function PinRow({ pin, rank, onPress }: PinRowProps): ReactElement {
+  const { formatSubtitle, formatProximity, formatRankerCount } = usePinLabels();
+
+  return (
+    <RankRow
+      rank={rank}
+      leading={<RestaurantArtwork category={pin.category} />}
+      title={pin.name}
+      subtitle={formatSubtitle(pin)}
+      metric={formatProximity(pin, 'minutes')}
+      metricCaption={formatRankerCount(pin)}
+      onPress={onPress}
+    />
+  );
+}
