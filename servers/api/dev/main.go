@@ -10,15 +10,17 @@ import (
 	"log/slog"
 	"math"
 	"net"
-	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
 	"matjjang.app/api/dev/devdatabase"
+	"matjjang.app/api/dev/fakeproviders"
 	"matjjang.app/api/dev/fakeweather"
+	"matjjang.app/api/dev/seed"
 	"matjjang.app/api/internal/application"
 	"matjjang.app/api/internal/auth"
 	"matjjang.app/api/internal/database"
@@ -27,6 +29,7 @@ import (
 const (
 	persistentMediaDirectory = ".dev-media"
 	maxConnections           = 10
+	fakeProviderLatency      = 250 * time.Millisecond
 )
 
 func main() {
@@ -82,7 +85,7 @@ func runServer(ctx context.Context, db *database.DB, mediaDirectory string, shou
 		Mailer:             controls.mailer,
 		CodeStore:          auth.NewPostgresCodeStore(db),
 		WeatherSource:      controls.weather,
-		ImportHTTPClient:   &http.Client{Transport: http.NewFileTransport(http.Dir("/nonexistent"))},
+		ImportHTTPClient:   fakeproviders.NewClient(fakeProviderLatency),
 		JWTSecret:          []byte("development-only-secret"),
 		MaxCodesPerAddress: math.MaxInt,
 		MediaDirectory:     mediaDirectory,
@@ -90,7 +93,14 @@ func runServer(ctx context.Context, db *database.DB, mediaDirectory string, shou
 	if err != nil {
 		return err
 	}
-	_ = shouldSeed
+	if shouldSeed {
+		if err := seed.FillIfEmpty(ctx, db, app.Services, controls.clock.setTime); err != nil {
+			return err
+		}
+		fmt.Printf("Test logins (each code is printed here):\n  %s, with a ranking\n  %s\n  %s, a new user\n",
+			seed.DinerEmail, seed.ModeratorEmail, seed.NewcomerEmail)
+	}
+	fmt.Println(fakeproviders.Usage)
 
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:"+cmp.Or(os.Getenv("PORT"), "4000"))
 	if err != nil {
