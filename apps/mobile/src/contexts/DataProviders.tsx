@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { DroppedMutationToast } from '../components/DroppedMutationToast';
+import { EarnedBadgeToast } from '../components/EarnedBadgeToast';
 import { startDataLayer, type DataLayer } from '../services/dataLayer';
 import { AuthProvider } from './AuthContext';
 import { LocationProvider } from './LocationContext';
@@ -30,6 +31,7 @@ export function DataProviders({ children }: DataProvidersProps): ReactElement | 
           <LocationProvider>{children}</LocationProvider>
         </AuthProvider>
         <DroppedMutationToast />
+        <EarnedBadgeToast />
       </MutationQueueContext>
     </QueryClientProvider>
   );

@@ -59,13 +59,17 @@ function findInsertionIndex(ranked: Visit[], update: PositionUpdate): number {
 /** Returns `visit` as it is once ranked, apart from its position. */
 export function applyUpdateFields(
   visit: Visit,
-  update: Pick<PositionUpdate, 'dishIds' | 'restaurantName' | 'restaurantCategory'>,
+  update: Pick<
+    PositionUpdate,
+    'shouldCreatePost' | 'dishIds' | 'restaurantName' | 'restaurantCategory'
+  >,
 ): Visit {
   const { restaurant } = visit;
   return {
     ...visit,
     status: 'ranked',
     dishIds: update.dishIds ?? visit.dishIds,
+    hasPost: visit.hasPost || update.shouldCreatePost,
     restaurant: restaurant.isPublic
       ? restaurant
       : {

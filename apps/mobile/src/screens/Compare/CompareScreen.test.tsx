@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createAccount } from '../../../test/accounts';
+import { createFakePlatformServices } from '../../../test/fakePlatformServices';
+import { mockServer } from '../../../test/mockServer';
+import { navigateTo, renderApp } from '../../../test/renderApp';
+import { createVisit } from '../../../test/visits';
+import { navigationRef } from '../../navigation/navigationRef';
+
+const POSITION_PATH = '/visits/New/position';
+
+async function openCompare({ isQueueRun = false } = {}) {
+  const platformServices = createFakePlatformServices();
+  mockServer.onGet('/visits').reply(200, {
+    visits: [createVisit('A', 1), createVisit('B', 2), createVisit('C', 3), createVisit('New')],
+  });
+  mockServer.onPost('/comparisons').reply(204);
+  mockServer.onPut(POSITION_PATH).reply(200, { position: 3, earnedBadges: [] });
+  await renderApp({ account: createAccount(), platformServices });
+  await navigateTo('Compare', { visitId: 'New', shouldCreatePost: true, isQueueRun });
+  await screen.findByText('1 of up to 2');
+  return platformServices;
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function parseBodies(requests: { data?: unknown }[]): unknown[] {
+  return requests.map((request) => JSON.parse(String(request.data)));
+}
+
+describe('CompareScreen', () => {
+  it('sends each answer, and a position between the adjacent visits', async () => {
+    await openCompare();
+
+    pressButton('B, Your #2');
+    await screen.findByText('2 of up to 2');
+    pressButton('New, New');
+
+    await waitFor(() => expect(mockServer.history.put).toHaveLength(1));
+    expect(parseBodies(mockServer.history.post)).toMatchObject([
+      { winnerId: 'B-restaurant', loserId: 'New-restaurant', tie: false },
+      { winnerId: 'New-restaurant', loserId: 'C-restaurant', tie: false },
+    ]);
+    expect(parseBodies(mockServer.history.put)).toMatchObject([
+      { previousVisitId: 'B', nextVisitId: 'C', fallbackIndex: 2, shouldCreatePost: true },
+    ]);
+  });
+
+  it('treats a double tap as one answer, with one haptic', async () => {
+    const { haptics } = await openCompare();
+
+    pressButton('New, New');
+    pressButton('New, New');
+
+    expect(await screen.findByRole('button', { name: 'A, Your #1' })).toBeOnTheScreen();
+    expect(haptics.trigger).toHaveBeenCalledTimes(1);
+  });
+
+  it('returns to the previous screen in a queue run', async () => {
+    await openCompare({ isQueueRun: true });
+
+    pressButton("Can't decide");
+
+    await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Home'));
+    await waitFor(() => expect(mockServer.history.put).toHaveLength(1));
+  });
+});

@@ -1,0 +1,128 @@
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { ArtworkImage } from '../../components/ArtworkImage';
+import { CoverPhoto } from '../../components/CoverPhoto';
+import { GradientSurface } from '../../components/GradientSurface';
+import { Icon } from '../../components/Icon';
+import { Pressable } from '../../components/Pressable';
+import { StatusPill } from '../../components/StatusPill';
+import { Text } from '../../components/Text';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
+import type { Visit } from '../../services/apiTypes';
+import { getFoodArtwork } from '../../theme/foodArtwork';
+import { radii, shadows, spacing } from '../../theme/layout';
+
+export type CardState = 'idle' | 'chosen' | 'rejected';
+
+const SHORT_WINDOW_HEIGHT = 720;
+const TRANSITION = { duration: 180 };
+const ENTERING_APPEARANCE = { scale: 0.94, opacity: 0 };
+const APPEARANCES: Record<CardState, { scale: number; opacity: number }> = {
+  idle: { scale: 1, opacity: 1 },
+  chosen: { scale: 1.03, opacity: 1 },
+  rejected: { scale: 0.96, opacity: 0.4 },
+};
+
+interface ComparisonCardProps {
+  visit: Visit;
+  label: string;
+  state: CardState;
+  onPress: () => void;
+}
+
+export function ComparisonCard({
+  visit,
+  label,
+  state,
+  onPress,
+}: ComparisonCardProps): ReactElement {
+  const { t } = useTranslation('ranking');
+  const styles = useStyles();
+  const getSubtitle = useRestaurantSubtitle();
+  const appearanceStyle = useAppearanceStyle(state);
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { restaurant, photoUrl } = visit;
+  const artwork = getFoodArtwork(restaurant.category, visit.dishIds[0]);
+  const reminder = visit.note || visit.memo;
+  const detailColor = photoUrl ? 'onPhoto' : 'secondaryText';
+
+  return (
+    <Animated.View style={[styles.card, state === 'chosen' && styles.lifted, appearanceStyle]}>
+      <Pressable
+        aria-label={`${restaurant.name}, ${label}`}
+        accessibilityHint={reminder}
+        onPress={onPress}
+        style={styles.fill}
+      >
+        <GradientSurface tint={artwork.tint} style={styles.surface}>
+          <View style={styles.artwork}>
+            <ArtworkImage artwork={artwork} size={isShortWindow ? 52 : 104} />
+          </View>
+          <CoverPhoto photoUrl={photoUrl} />
+          <View style={[styles.texts, Boolean(photoUrl) && styles.textsOnPhoto]}>
+            <Text variant="heading" color={photoUrl ? 'onPhoto' : 'text'} align="center">
+              {restaurant.name}
+            </Text>
+            <Text color={detailColor} align="center">
+              {getSubtitle(restaurant)}
+            </Text>
+            {reminder !== '' && (
+              <Text color={detailColor} align="center" numberOfLines={isShortWindow ? 1 : 2}>
+                {t('compare.quotation', { text: reminder })}
+              </Text>
+            )}
+          </View>
+          <StatusPill tone="overlay" label={label} style={styles.label} />
+          {state === 'chosen' && (
+            <View style={styles.selection}>
+              <View style={styles.checkmark}>
+                <Icon icon={faCheck} size={14} color="onPrimary" />
+              </View>
+            </View>
+          )}
+        </GradientSurface>
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+/** Animates in on mount, then between states. Reanimated skips both under reduced motion. */
+function useAppearanceStyle(state: CardState) {
+  const scale = useSharedValue(ENTERING_APPEARANCE.scale);
+  const opacity = useSharedValue(ENTERING_APPEARANCE.opacity);
+  useEffect(() => {
+    scale.set(withTiming(APPEARANCES[state].scale, TRANSITION));
+    opacity.set(withTiming(APPEARANCES[state].opacity, TRANSITION));
+  }, [state, scale, opacity]);
+  return useAnimatedStyle(
+    () => ({ opacity: opacity.get(), transform: [{ scale: scale.get() }] }),
+    [scale, opacity],
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    card: { flexGrow: 1, borderRadius: radii.card },
+    lifted: { boxShadow: shadows.floating },
+    fill: { flexGrow: 1 },
+    surface: { flexGrow: 1, justifyContent: 'center' },
+    artwork: { alignItems: 'center', paddingTop: spacing.xl },
+    texts: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+    textsOnPhoto: { marginTop: 'auto', paddingTop: spacing.md, backgroundColor: colors.photoScrim },
+    label: { position: 'absolute', top: spacing.md, left: spacing.md },
+    selection: {
+      ...StyleSheet.absoluteFill,
+      alignItems: 'flex-end',
+      padding: spacing.sm,
+      borderRadius: radii.card,
+      borderWidth: 3,
+      borderColor: colors.primary,
+    },
+    checkmark: { padding: 7, borderRadius: radii.full, backgroundColor: colors.primary },
+  }),
+);
