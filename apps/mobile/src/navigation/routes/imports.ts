@@ -2,7 +2,8 @@ import type { ImportSource } from '../../services/apiTypes';
 
 export type ImportRoutes = {
   ImportSource: undefined;
-  ImportInput: { source: ImportSource };
+  /** With `isNameList`, the screen takes typed names instead of the source's link or file. */
+  ImportInput: { source: ImportSource; isNameList?: boolean };
   ImportJob: { importId: string };
   UnrankedQueue: undefined;
 };

@@ -1,0 +1,53 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Artwork } from '../theme/artwork';
+import { spacing } from '../theme/layout';
+import { ArtworkTile } from './ArtworkTile';
+import { Card } from './Card';
+import { PopIn } from './PopIn';
+import { ScreenScrollView } from './ScreenScrollView';
+import { StatRow, type Stat } from './StatRow';
+import { Text } from './Text';
+
+interface OutcomeSummaryProps extends PropsWithChildren {
+  artwork: Artwork;
+  title: string;
+  message: string;
+  stats: Stat[];
+}
+
+/** The last page of a batch operation, with its counts. A direct child of `Screen`. */
+export function OutcomeSummary({
+  artwork,
+  title,
+  message,
+  stats,
+  children,
+}: OutcomeSummaryProps): ReactElement {
+  return (
+    <ScreenScrollView contentContainerStyle={styles.content}>
+      <PopIn style={styles.artwork}>
+        <ArtworkTile artwork={artwork} shape="circle" size={144} />
+      </PopIn>
+      <View style={styles.texts}>
+        <Text variant="title" role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {message}
+        </Text>
+      </View>
+      <Card>
+        <StatRow stats={stats} />
+      </Card>
+      {children}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: spacing.xl },
+  artwork: { alignSelf: 'center' },
+  texts: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+});
