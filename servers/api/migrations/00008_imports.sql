@@ -78,7 +78,7 @@ CREATE TABLE import_links (
 
 CREATE INDEX import_links_restaurant ON import_links (restaurant_id);
 
--- name_index_terms returns the terms that matching.BuildNameQuery looks up: each whole name after
+-- name_index_terms returns the terms that matching.BuildNameQueries looks up: each whole name after
 -- "=", and each bigram of match_name after that name's length, capped at 12.
 -- +goose StatementBegin
 CREATE FUNCTION name_index_terms(match_name text, search_name text) RETURNS tsvector

@@ -4,6 +4,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/lib/pq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
@@ -133,8 +134,8 @@ func TestImportMatching_NameQuerySelectsEverySimilarName(t *testing.T) {
 			t.Skip("names are not similar")
 		}
 
-		isSelected := testserver.QuerySQL[bool](server, "SELECT name_index_terms(?, ?) @@ CAST(? AS tsquery)",
-			matching.NormalizeName(editedName), searchtext.Normalize(editedName), matching.BuildNameQuery(name))
+		isSelected := testserver.QuerySQL[bool](server, "SELECT name_index_terms(?, ?) @@ ANY(CAST(? AS tsquery[]))",
+			matching.NormalizeName(editedName), searchtext.Normalize(editedName), pq.Array(matching.BuildNameQueries(name)))
 
 		require.True(t, isSelected, "%q does not select %q", name, editedName)
 	})

@@ -3,6 +3,7 @@ package importer
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -58,16 +59,17 @@ const nearbyQuery = `
 		OFFSET 0
 	) candidate`
 
-// An item without a position has a null lat, and no distance limit.
+// An item without a position has a null lat, and no distance limit. The name queries stay separate,
+// since GIN skips through a frequent term only within a conjunction.
 const similarNameQuery = `
 	SELECT item.ordinal - 1, candidate.*
 	FROM unnest(
-		CAST(@nameQueries AS tsquery[]), CAST(@matchNames AS text[]),
+		CAST(@nameQueries AS text[]), CAST(@matchNames AS text[]),
 		CAST(@lats AS float8[]), CAST(@lngs AS float8[]), CAST(@radii AS float8[])
-	) WITH ORDINALITY item(name_query, match_name, lat, lng, radius_m, ordinal)
+	) WITH ORDINALITY item(name_queries, match_name, lat, lng, radius_m, ordinal)
 	CROSS JOIN LATERAL (
 		SELECT id, name, lat, lng FROM restaurants restaurant
-		WHERE name_index_terms(match_name, search_name) @@ item.name_query
+		WHERE name_index_terms(match_name, search_name) @@ ANY(CAST(string_to_array(item.name_queries, ',') AS tsquery[]))
 			AND (item.lat IS NULL OR distance_m(lat, lng, item.lat, item.lng) <= item.radius_m)
 			AND merged_into IS NULL AND ` + inScopeCondition + `
 		ORDER BY match_name = item.match_name DESC, distance_m(lat, lng, item.lat, item.lng), id
@@ -108,7 +110,8 @@ func (repository candidateRepository) listBySimilarName(ctx context.Context, sco
 	for _, item := range items {
 		subject := item.toSubject()
 		lat, lng := splitPosition(subject.Position)
-		nameQueries, matchNames = append(nameQueries, matching.BuildNameQuery(item.Name)), append(matchNames, matching.NormalizeName(item.Name))
+		nameQueries = append(nameQueries, strings.Join(matching.BuildNameQueries(item.Name), ","))
+		matchNames = append(matchNames, matching.NormalizeName(item.Name))
 		lats, lngs, radii = append(lats, lat), append(lngs, lng), append(radii, subject.SearchRadiusM())
 	}
 	arguments := map[string]any{

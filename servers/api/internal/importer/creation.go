@@ -53,7 +53,7 @@ func (service *Service) matchOrCreate(ctx context.Context, userID uuid.UUID, ite
 	if err := service.DB.LockKey(ctx, creationLockKey); err != nil {
 		return nil, fmt.Errorf("lock restaurant creation: %w", err)
 	}
-	if err := service.matchItems(ctx, searchScope{userID: userID, includesHidden: true}, items, ignoreProgress); err != nil {
+	if err := service.matchItems(ctx, searchScope{userID: userID, includesHidden: true}, items); err != nil {
 		return nil, err
 	}
 

@@ -3,15 +3,21 @@ package importer
 import (
 	"context"
 	"slices"
+	"sync/atomic"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"matjjang.app/api/internal/importer/savedlist"
 	"matjjang.app/api/internal/matching"
 )
 
-// matchBatchSize is the number of items that share one query.
-const matchBatchSize = 250
+const (
+	// matchBatchSize is the number of items that share one query.
+	matchBatchSize = 125
+	// maxConcurrentBatchCount bounds the connections that all of a replica's workers use for matching.
+	maxConcurrentBatchCount = 3
+)
 
 // searchScope selects the restaurants that an item can match.
 type searchScope struct {
@@ -22,8 +28,7 @@ type searchScope struct {
 }
 
 // matchItems sets the match or the suggestions of items that have no match.
-func (service *Service) matchItems(ctx context.Context, scope searchScope, items []*Item, reportProgress savedlist.ProgressFunc) error {
-	processedCount := 0
+func (service *Service) matchItems(ctx context.Context, scope searchScope, items []*Item) error {
 	for batch := range slices.Chunk(items, matchBatchSize) {
 		if err := service.matchByIdentity(ctx, scope, batch); err != nil {
 			return err
@@ -31,13 +36,30 @@ func (service *Service) matchItems(ctx context.Context, scope searchScope, items
 		if err := service.matchByName(ctx, scope, filterItems(batch, hasNoMatch)); err != nil {
 			return err
 		}
-		processedCount += len(batch)
-		reportProgress(processedCount, len(items))
 	}
 	return nil
 }
 
-func ignoreProgress(int, int) {}
+// matchItemsConcurrently is matchItems on several connections. ctx must carry no transaction.
+func (service *Service) matchItemsConcurrently(ctx context.Context, scope searchScope, items []*Item, reportProgress savedlist.ProgressFunc) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.SetLimit(maxConcurrentBatchCount)
+	var processedCount atomic.Int64
+	for batch := range slices.Chunk(items, matchBatchSize) {
+		group.Go(func() error {
+			if err := service.batchSemaphore.Acquire(ctx, 1); err != nil {
+				return err
+			}
+			defer service.batchSemaphore.Release(1)
+			if err := service.matchItems(ctx, scope, batch); err != nil {
+				return err
+			}
+			reportProgress(int(processedCount.Add(int64(len(batch)))), len(items))
+			return nil
+		})
+	}
+	return group.Wait()
+}
 
 func hasNoMatch(item *Item) bool { return item.MatchID == nil }
 

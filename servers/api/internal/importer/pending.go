@@ -48,7 +48,7 @@ func (service *Service) RematchPendingItems(ctx context.Context, userID uuid.UUI
 			previousSuggestionIDs[item] = item.SuggestionIDs
 		}
 
-		if err := service.matchItems(ctx, searchScope{userID: userID}, filterItems(items, hasNoMatch), ignoreProgress); err != nil {
+		if err := service.matchItems(ctx, searchScope{userID: userID}, filterItems(items, hasNoMatch)); err != nil {
 			return err
 		}
 		if _, err := service.assignRestaurants(ctx, userID, items, ""); err != nil {

@@ -59,7 +59,7 @@ func (service *Service) ApplyDecisions(ctx context.Context, userID, jobID uuid.U
 		}
 
 		pinnedItems := filterItems(items, func(item *Item) bool { return isPinned[item] && item.needsRestaurant() })
-		if err := service.matchItems(ctx, searchScope{userID: userID}, pinnedItems, ignoreProgress); err != nil {
+		if err := service.matchItems(ctx, searchScope{userID: userID}, pinnedItems); err != nil {
 			return err
 		}
 		return service.items.save(ctx, items)

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 
 	"matjjang.app/api/internal/apperror"
 	"matjjang.app/api/internal/catalog"
@@ -47,6 +48,7 @@ type Service struct {
 	items          itemRepository
 	candidates     candidateRepository
 	links          linkRepository
+	batchSemaphore *semaphore.Weighted
 	// jobCreated wakes this replica's worker before its next poll.
 	jobCreated chan struct{}
 }
@@ -60,6 +62,7 @@ func NewService(dependencies Dependencies) *Service {
 		items:          itemRepository{dependencies.DB},
 		candidates:     candidateRepository{dependencies.DB},
 		links:          linkRepository{dependencies.DB},
+		batchSemaphore: semaphore.NewWeighted(maxConcurrentBatchCount),
 		jobCreated:     make(chan struct{}, 1),
 	}
 }

@@ -121,7 +121,7 @@ func (service *Service) parseAndMatch(ctx context.Context, job Job) error {
 
 	job.Source, job.Status, job.Title, job.SkippedCount = source, StatusReview, list.Title, list.SkippedCount
 	items := newItems(job, list.Items)
-	if err := service.matchItems(ctx, searchScope{userID: job.UserID}, items, reportProgress); err != nil {
+	if err := service.matchItemsConcurrently(ctx, searchScope{userID: job.UserID}, items, reportProgress); err != nil {
 		return err
 	}
 	for _, item := range items {

@@ -19,17 +19,18 @@ const (
 
 var (
 	bracketedTextPattern = regexp.MustCompile(`\([^()]*\)|\[[^\[\]]*\]|\{[^{}]*\}|【[^【】]*】|〈[^〈〉]*〉|《[^《》]*》|「[^「」]*」`)
-	branchWordPattern    = regexp.MustCompile(`.점$|^(본관|별관|신관)$`)
-	businessTypePattern  = regexp.MustCompile(`(반점|주점|전문점|음식점|제과점|분식점|정육점|요리점|상점|매점)$`)
-	// cityBranchPattern matches branches in cities whose name ends in 주, which businessTypePattern would read as 주점.
-	cityBranchPattern   = regexp.MustCompile(`(광주|제주|전주|청주|경주|파주|원주|진주|충주|양주|여주|나주|공주|상주|영주)점$`)
-	outletNumberPattern = regexp.MustCompile(`(\d{1,4}) ?호점`)
+	outletNumberPattern  = regexp.MustCompile(`(\d{1,4}) ?호점`)
+
+	buildingWords        = []string{"본관", "별관", "신관"}
+	businessTypeSuffixes = []string{"반점", "주점", "전문점", "음식점", "제과점", "분식점", "정육점", "요리점", "상점", "매점"}
+	// cityBranchSuffixes are branches in cities whose name ends in 주, and not the business type 주점.
+	cityBranchSuffixes = strings.Fields("광주점 제주점 전주점 청주점 경주점 파주점 원주점 진주점 충주점 양주점 여주점 나주점 공주점 상주점 영주점")
 )
 
 // NormalizeName removes bracketed text and trailing branch words from name, then applies
 // searchtext.Normalize. A name that is entirely in brackets keeps its text.
 func NormalizeName(name string) string {
-	words := strings.Fields(bracketedTextPattern.ReplaceAllString(norm.NFKC.String(name), " "))
+	words := strings.Fields(removeBracketedText(norm.NFKC.String(name)))
 	for len(words) > 1 && isBranchWord(words[len(words)-1]) {
 		words = words[:len(words)-1]
 	}
@@ -52,11 +53,20 @@ func HasOutletConflict(firstName, secondName string) bool {
 	return first != unknownOutletNumber && second != unknownOutletNumber && first != second
 }
 
-func isBranchWord(word string) bool {
-	if cityBranchPattern.MatchString(word) {
-		return true
+func removeBracketedText(name string) string {
+	// Most names have no bracket, and the pattern is the slowest step of a comparison.
+	if !strings.ContainsAny(name, "([{【〈《「") {
+		return name
 	}
-	return branchWordPattern.MatchString(word) && !businessTypePattern.MatchString(word)
+	return bracketedTextPattern.ReplaceAllString(name, " ")
+}
+
+func isBranchWord(word string) bool {
+	if word == "점" || !strings.HasSuffix(word, "점") {
+		return slices.Contains(buildingWords, word)
+	}
+	isSuffix := func(suffix string) bool { return strings.HasSuffix(word, suffix) }
+	return slices.ContainsFunc(cityBranchSuffixes, isSuffix) || !slices.ContainsFunc(businessTypeSuffixes, isSuffix)
 }
 
 func parseOutletNumber(name string) int {

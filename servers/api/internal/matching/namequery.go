@@ -3,6 +3,7 @@ package matching
 import (
 	"fmt"
 	"math"
+	"slices"
 	"strings"
 
 	"matjjang.app/api/internal/searchtext"
@@ -14,14 +15,14 @@ const (
 	maxWholeNameLength = 100
 )
 
-// BuildNameQuery returns a PostgreSQL tsquery over name_index_terms that selects every name whose
-// similarity to name is at least 0.8, and few others.
+// BuildNameQueries returns PostgreSQL tsquery values over name_index_terms. Every name whose
+// similarity to name is at least 0.8 satisfies one of them, as do some others.
 //
 // A name of a given length can lack only so many of the bigrams. Split the bigrams into one group
 // more than that number, and it must have all of some group.
-func BuildNameQuery(name string) string {
+func BuildNameQueries(name string) []string {
 	normalized := NormalizeName(name)
-	alternatives := []string{formatWholeNameTerm(normalized), formatWholeNameTerm(searchtext.Normalize(name))}
+	queries := slices.Compact([]string{formatWholeNameTerm(normalized), formatWholeNameTerm(searchtext.Normalize(name))})
 
 	bigrams := listBigrams(normalized)
 	for candidateLength := 3; ; candidateLength++ {
@@ -34,13 +35,13 @@ func BuildNameQuery(name string) string {
 			continue
 		}
 		groupCount := len(bigrams) - requiredCount + 1
-		alternatives = append(alternatives, formatGroups(bigrams, groupCount, min(candidateLength, maxIndexedLength))...)
+		queries = append(queries, formatGroups(bigrams, groupCount, min(candidateLength, maxIndexedLength))...)
 		// Longer names share this length's terms, and can lack no more bigrams.
 		if candidateLength >= maxIndexedLength {
 			break
 		}
 	}
-	return strings.Join(alternatives, " | ")
+	return queries
 }
 
 // getRequiredBigramCount returns how many bigrams two names with totalCount between them must share.
