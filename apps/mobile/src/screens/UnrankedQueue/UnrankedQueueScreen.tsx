@@ -1,3 +1,119 @@
-export function UnrankedQueueScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { StackHeader } from '../../components/StackHeader';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useAuth } from '../../contexts/AuthContext';
+import type { RootScreenProps } from '../../navigation/types';
+import { illustrations } from '../../theme/artwork';
+import { radii, spacing } from '../../theme/layout';
+import { PendingItemStep } from './PendingItemStep';
+import { QueueFinished } from './QueueFinished';
+import { QueueHeader } from './QueueHeader';
+import { useQueueRun } from './useQueueRun';
+import { VisitStep } from './VisitStep';
+
+export function UnrankedQueueScreen({
+  navigation,
+}: RootScreenProps<'UnrankedQueue'>): ReactElement {
+  const { t } = useTranslation('imports');
+  const { account } = useAuth();
+  const [shouldCreatePost, setShouldCreatePost] = useState(account?.shouldPostByDefault ?? true);
+  const run = useQueueRun();
+  const { currentEntry, counts } = run;
+  const completedCount = counts.rankedCount + counts.notVisitedCount + counts.skippedCount;
+
+  if (currentEntry) {
+    const header = (
+      <QueueHeader
+        completedCount={completedCount}
+        totalCount={completedCount + counts.remainingCount}
+        lastRankedVisit={run.lastRankedVisit}
+        onSkip={() => run.skipEntry(currentEntry)}
+      />
+    );
+    if (currentEntry.type === 'pending') {
+      return (
+        <PendingItemStep
+          key={currentEntry.key}
+          header={header}
+          pendingItem={currentEntry.pendingItem}
+          restaurantsById={run.restaurantsById}
+          onNotVisited={run.recordNotVisited}
+        />
+      );
+    }
+    const visitId = currentEntry.visit.id;
+    return (
+      <VisitStep
+        key={currentEntry.key}
+        header={header}
+        visit={currentEntry.visit}
+        distanceMeters={currentEntry.distanceMeters}
+        onNotVisited={run.recordNotVisited}
+        onRank={(fields) => {
+          run.recordComparisonStart(visitId);
+          navigation.navigate('Compare', {
+            ...fields,
+            visitId,
+            shouldCreatePost,
+            isQueueRun: true,
+          });
+        }}
+      >
+        <SwitchRow
+          label={t('queue.postToFeed')}
+          description={t('queue.postToFeedDescription')}
+          value={shouldCreatePost}
+          onValueChange={setShouldCreatePost}
+        />
+      </VisitStep>
+    );
+  }
+
+  if (!run.isLoading && completedCount > 0) {
+    return (
+      <QueueFinished
+        counts={counts}
+        lastRankedVisit={run.lastRankedVisit}
+        hasUnloadedItems={run.loadError !== null}
+        onRestoreSkipped={run.restoreSkippedEntries}
+        onOpenRanking={() => navigation.popTo('Tabs', { screen: 'MyRanking' })}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('queue.title')} leadingAction="close" />}>
+      {run.isLoading ? (
+        <SkeletonGroup style={styles.skeleton}>
+          <Skeleton width="100%" height={8} radius={radii.full} />
+          <Skeleton width="100%" height={240} radius={radii.card} />
+          <Skeleton width="40%" height={18} />
+          <Skeleton width="80%" height={36} radius={radii.full} />
+        </SkeletonGroup>
+      ) : run.loadError ? (
+        <ErrorState error={run.loadError} onRetry={run.reload} />
+      ) : (
+        <EmptyState
+          artwork={illustrations.inbox}
+          title={t('queue.emptyTitle')}
+          message={t('queue.emptyMessage')}
+          action={{
+            label: t('queue.emptyAction'),
+            onPress: () => navigation.popTo('ImportSource'),
+          }}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
+});
