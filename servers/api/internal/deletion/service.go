@@ -9,15 +9,17 @@ import (
 	"matjjang.app/api/internal/dish"
 	"matjjang.app/api/internal/media"
 	"matjjang.app/api/internal/ranking"
+	"matjjang.app/api/internal/restaurant"
 )
 
 // Dependencies are the collaborators of Service.
 type Dependencies struct {
-	DB      *database.DB
-	Clock   clock.Clock
-	Media   *media.Service
-	Dishes  *dish.Service
-	Ranking *ranking.Service
+	DB          *database.DB
+	Clock       clock.Clock
+	Media       *media.Service
+	Dishes      *dish.Service
+	Ranking     *ranking.Service
+	Restaurants *restaurant.Service
 }
 
 // Service implements the use cases of this package.
