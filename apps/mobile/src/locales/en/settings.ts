@@ -4,7 +4,7 @@ export const settings = {
     title: 'Defaults',
     range: 'Default range',
     post: 'Post to feed',
-    postDescription: 'You can change this each time you rank.',
+    postDescription: 'Change it each time you rank.',
     failed: "Couldn't save that setting",
   },
   display: {

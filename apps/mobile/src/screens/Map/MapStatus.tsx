@@ -91,6 +91,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       columnGap: spacing.md,
       paddingHorizontal: spacing.lg,
       borderRadius: radii.card,
+      borderWidth: 1,
+      borderColor: colors.divider,
       backgroundColor: colors.card,
       boxShadow: shadows.floating,
     },

@@ -1,11 +1,13 @@
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/Toast/showToast';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useLocation } from '../../contexts/LocationContext';
 import { usePlatformServices } from '../../contexts/PlatformServicesContext';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { Coordinates } from '../../platform/types';
 
 interface MyLocationButtonProps {
@@ -16,6 +18,7 @@ export function MyLocationButton({ onLocated }: MyLocationButtonProps): ReactEle
   const { t } = useTranslation('map');
   const { location } = usePlatformServices();
   const { selectDeviceLocation } = useLocation();
+  const styles = useStyles();
   const confirm = useConfirm();
   const [isLocating, setIsLocating] = useState(false);
 
@@ -52,6 +55,11 @@ export function MyLocationButton({ onLocated }: MyLocationButtonProps): ReactEle
       label={t('location.action')}
       isDisabled={isLocating}
       onPress={handlePress}
+      style={styles.button}
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({ button: { borderWidth: 1, borderColor: colors.divider } }),
+);

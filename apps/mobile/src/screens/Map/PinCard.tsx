@@ -94,6 +94,8 @@ const useStyles = createThemedStyles(({ colors }) =>
     sheet: {
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
+      borderTopWidth: 1,
+      borderColor: colors.divider,
       backgroundColor: colors.card,
       boxShadow: shadows.floating,
     },

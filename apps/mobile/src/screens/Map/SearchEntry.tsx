@@ -35,6 +35,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       marginHorizontal: spacing.gutter,
       paddingHorizontal: 14,
       borderRadius: radii.button,
+      borderWidth: 1,
+      borderColor: colors.divider,
       backgroundColor: colors.card,
       boxShadow: shadows.floating,
     },

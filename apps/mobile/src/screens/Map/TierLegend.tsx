@@ -47,6 +47,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
       borderRadius: radii.dialog,
+      borderWidth: 1,
+      borderColor: colors.divider,
       backgroundColor: colors.card,
       boxShadow: shadows.floating,
     },

@@ -59,14 +59,17 @@ export function CodeStep({ signIn }: { signIn: SignIn }): ReactElement {
           </Text>
         )}
         <View style={styles.actions}>
-          <Button
-            variant="text"
-            size="small"
-            label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-            isDisabled={seconds > 0}
-            isLoading={signIn.isRequestingCode}
-            onPress={signIn.requestCode}
-          />
+          {seconds > 0 ? (
+            <Text color="secondaryText">{t('code.resendIn', { seconds })}</Text>
+          ) : (
+            <Button
+              variant="text"
+              size="small"
+              label={t('code.resend')}
+              isLoading={signIn.isRequestingCode}
+              onPress={signIn.requestCode}
+            />
+          )}
           <Button
             variant="text"
             size="small"
@@ -84,6 +87,7 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.lg,
     marginTop: spacing.sm,
