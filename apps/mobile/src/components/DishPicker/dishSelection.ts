@@ -30,18 +30,17 @@ export function listSuggestedDishes({
   return removeDuplicates([...suggestions.slice(0, MAX_SUGGESTION_COUNT), ...selectedDishes]);
 }
 
-/** Matches names in both languages and aliases, and lists prefix matches first. */
+/** Lists names that start with `query`, then names that contain it, then aliases that do. */
 export function searchDishes(dishes: Dish[], query: string): Dish[] {
   const normalizedQuery = normalizeSearchText(query);
-  const listSpellings = (dish: Dish) =>
-    [dish.name.en, dish.name.ko, ...dish.aliases].map(normalizeSearchText);
-  const prefixMatches = dishes.filter((dish) =>
-    listSpellings(dish).some((spelling) => spelling.startsWith(normalizedQuery)),
-  );
-  const substringMatches = dishes.filter((dish) =>
-    listSpellings(dish).some((spelling) => spelling.includes(normalizedQuery)),
-  );
-  return removeDuplicates([...prefixMatches, ...substringMatches]).slice(0, MAX_RESULT_COUNT);
+  const startsWithQuery = (text: string) => normalizeSearchText(text).startsWith(normalizedQuery);
+  const containsQuery = (text: string) => normalizeSearchText(text).includes(normalizedQuery);
+  const matches = [
+    ...dishes.filter(({ name }) => [name.en, name.ko].some(startsWithQuery)),
+    ...dishes.filter(({ name }) => [name.en, name.ko].some(containsQuery)),
+    ...dishes.filter(({ aliases }) => aliases.some(containsQuery)),
+  ];
+  return removeDuplicates(matches).slice(0, MAX_RESULT_COUNT);
 }
 
 function removeDuplicates<Item extends { id: string }>(items: Item[]): Item[] {

@@ -76,7 +76,7 @@ export const ranking = {
   },
   photo: {
     add: 'Add a photo',
-    hint: 'It reminds you of the meal when you compare',
+    hint: 'A reminder for when you compare',
     take: 'Take a photo',
     choose: 'Choose from library',
     view: 'View photo',

@@ -12,6 +12,7 @@ import { Pressable } from '../../components/Pressable';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { Visit } from '../../services/apiTypes';
 import { getFoodArtwork } from '../../theme/foodArtwork';
@@ -46,13 +47,21 @@ export function ComparisonCard({
   const getSubtitle = useRestaurantSubtitle();
   const appearanceStyle = useAppearanceStyle(state);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isLargeText = useIsLargeText();
   const { restaurant, photoUrl } = visit;
   const artwork = getFoodArtwork(restaurant.category, visit.dishIds[0]);
   const reminder = visit.note || visit.memo;
   const detailColor = photoUrl ? 'onPhoto' : 'secondaryText';
 
   return (
-    <Animated.View style={[styles.card, state === 'chosen' && styles.lifted, appearanceStyle]}>
+    <Animated.View
+      style={[
+        styles.card,
+        !isLargeText && styles.equalHeight,
+        state === 'chosen' && styles.lifted,
+        appearanceStyle,
+      ]}
+    >
       <Pressable
         aria-label={`${restaurant.name}, ${label}`}
         accessibilityHint={reminder}
@@ -61,18 +70,27 @@ export function ComparisonCard({
       >
         <GradientSurface tint={artwork.tint} style={styles.surface}>
           <View style={styles.artwork}>
-            <ArtworkImage artwork={artwork} size={isShortWindow ? 52 : 104} />
+            <ArtworkImage artwork={artwork} size={isShortWindow ? 48 : 96} />
           </View>
           <CoverPhoto photoUrl={photoUrl} />
           <View style={[styles.texts, Boolean(photoUrl) && styles.textsOnPhoto]}>
-            <Text variant="heading" color={photoUrl ? 'onPhoto' : 'text'} align="center">
+            <Text
+              variant={isShortWindow ? 'row' : 'heading'}
+              color={photoUrl ? 'onPhoto' : 'text'}
+              align="center"
+              numberOfLines={isLargeText ? undefined : 2}
+            >
               {restaurant.name}
             </Text>
-            <Text color={detailColor} align="center">
+            <Text color={detailColor} align="center" numberOfLines={isLargeText ? undefined : 1}>
               {getSubtitle(restaurant)}
             </Text>
             {reminder !== '' && (
-              <Text color={detailColor} align="center" numberOfLines={isShortWindow ? 1 : 2}>
+              <Text
+                color={detailColor}
+                align="center"
+                numberOfLines={isShortWindow && !isLargeText ? 1 : 2}
+              >
                 {t('compare.quotation', { text: reminder })}
               </Text>
             )}
@@ -108,11 +126,13 @@ function useAppearanceStyle(state: CardState) {
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     card: { flexGrow: 1, borderRadius: radii.card },
+    // Equal heights keep the cards still from one pair to the next.
+    equalHeight: { flexBasis: 0, minHeight: 168 },
     lifted: { boxShadow: shadows.floating },
-    fill: { flexGrow: 1 },
-    surface: { flexGrow: 1, justifyContent: 'center' },
-    artwork: { alignItems: 'center', paddingTop: spacing.xl },
-    texts: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+    fill: { flexGrow: 1, flexShrink: 1 },
+    surface: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+    artwork: { alignItems: 'center', paddingTop: spacing.lg },
+    texts: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm },
     textsOnPhoto: { marginTop: 'auto', paddingTop: spacing.md, backgroundColor: colors.photoScrim },
     label: { position: 'absolute', top: spacing.md, left: spacing.md },
     selection: {

@@ -14,6 +14,7 @@ import { VisitFields } from '../../components/VisitForm/VisitFields';
 import { VisitHeader } from '../../components/VisitForm/VisitHeader';
 import { useAuth } from '../../contexts/AuthContext';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCreateVisit } from '../../hooks/useVisitMutations';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -30,6 +31,7 @@ export function RegisterForm({ restaurant, visit }: RegisterFormProps): ReactEle
   const { t } = useTranslation('ranking');
   const navigation = useRootNavigation();
   const { account } = useAuth();
+  const isLargeText = useIsLargeText();
   const isOffline = useIsOffline();
   const createVisit = useCreateVisit();
   const draft = useVisitDraft(visit);
@@ -72,6 +74,16 @@ export function RegisterForm({ restaurant, visit }: RegisterFormProps): ReactEle
     }
   }
 
+  // Beside the button the notice is always in view, but at large text it would fill the screen.
+  const postSwitch = (
+    <SwitchRow
+      label={t('register.post')}
+      description={t(shouldCreatePost ? 'register.publicNotice' : 'register.privateNotice')}
+      value={shouldCreatePost}
+      onValueChange={setShouldCreatePost}
+    />
+  );
+
   return (
     <Screen
       header={<StackHeader title={t('register.title')} />}
@@ -86,12 +98,7 @@ export function RegisterForm({ restaurant, visit }: RegisterFormProps): ReactEle
           ) : (
             <SaveNotice needsConnection={needsConnection} error={createVisit.error} />
           )}
-          <SwitchRow
-            label={t('register.post')}
-            description={t(shouldCreatePost ? 'register.publicNotice' : 'register.privateNotice')}
-            value={shouldCreatePost}
-            onValueChange={setShouldCreatePost}
-          />
+          {!isLargeText && postSwitch}
           <Button
             label={t('register.submit')}
             isLoading={createVisit.isPending}
@@ -111,6 +118,7 @@ export function RegisterForm({ restaurant, visit }: RegisterFormProps): ReactEle
           <PublicationFields value={publication} onChange={setPublication} />
         )}
         <VisitFields restaurant={confirmedRestaurant} draft={draft} />
+        {isLargeText && postSwitch}
       </ScreenScrollView>
     </Screen>
   );
