@@ -1,13 +1,12 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/Toast/showToast';
 import { useAuth } from '../contexts/AuthContext';
 import { usePlatformServices } from '../contexts/PlatformServicesContext';
 import { api } from '../services/api';
 import type { RestaurantSummary } from '../services/apiTypes';
 import { queryKeys } from '../services/queryKeys';
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorToast } from './useErrorToast';
 
 interface FavouriteChange {
   restaurant: RestaurantSummary;
@@ -37,7 +36,7 @@ export function useSetFavourite(): (restaurant: RestaurantSummary, isFavourite: 
   const { t } = useTranslation('restaurant');
   const { requireSignIn } = useAuth();
   const { haptics } = usePlatformServices();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const queryClient = useQueryClient();
   const queryKey = queryKeys.favourites;
 
@@ -61,7 +60,7 @@ export function useSetFavourite(): (restaurant: RestaurantSummary, isFavourite: 
     },
     onError: (error, change) => {
       updateCache({ ...change, isFavourite: !change.isFavourite });
-      showToast({ type: 'error', title: t('favourite.failed'), message: getErrorMessage(error) });
+      showErrorToast(t('favourite.failed'), error);
     },
     onSettled: () => {
       const isLastChange = queryClient.isMutating({ mutationKey: queryKey }) === 1;

@@ -12,6 +12,8 @@ const DEBOUNCE_DELAY_MS = 250;
 export interface RestaurantSearch {
   /** While isSearching, these belong to the previous text. Undefined for blank text. */
   results: SearchResult[] | undefined;
+  /** The text that results belong to. */
+  resultsQuery: string;
   isSearching: boolean;
   error: Error | null;
   refetch: () => Promise<unknown>;
@@ -24,14 +26,17 @@ export function useRestaurantSearch(text: string, center?: Coordinates | null): 
   const parameters = { q: debouncedQuery, lat: center?.lat, lng: center?.lng };
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: [...queryKeys.search, parameters],
-    queryFn: async ({ signal }) =>
-      (await api.get('/search', { query: parameters, signal })).results,
+    queryFn: async ({ signal }) => {
+      const { results } = await api.get('/search', { query: parameters, signal });
+      return { results, query: debouncedQuery };
+    },
     enabled: debouncedQuery !== '',
     placeholderData: keepPreviousData,
   });
 
   return {
-    results: query && debouncedQuery ? data : undefined,
+    results: query && debouncedQuery ? data?.results : undefined,
+    resultsQuery: data?.query ?? query,
     isSearching: query !== '' && (query !== debouncedQuery || isFetching),
     error,
     refetch,

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/Avatar';
+import { DividedRows } from '../../components/DividedRows';
+import { RankRow } from '../../components/RankRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import type { TwinRanking } from '../../services/apiTypes';
+
+export function TwinRankings({ rankings }: { rankings: TwinRanking[] }): ReactNode {
+  const { t } = useTranslation(['restaurant', 'common']);
+  const navigation = useRootNavigation();
+
+  if (rankings.length === 0) {
+    return null;
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('detail.twins')} />
+      <DividedRows>
+        {rankings.map(({ user, score, overlap, position }) => (
+          <RankRow
+            key={user.id}
+            leading={<Avatar user={user} size={36} />}
+            title={user.nickname}
+            subtitle={t('detail.twinMatch', { percent: Math.round(score * 100), overlap })}
+            metric={t('common:units.rank', { rank: position })}
+            onPress={() => navigation.navigate('Profile', { userId: user.id })}
+          />
+        ))}
+      </DividedRows>
+    </>
+  );
+}

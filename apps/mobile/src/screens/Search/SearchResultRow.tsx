@@ -1,0 +1,83 @@
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { RankRow } from '../../components/RankRow';
+import { RestaurantArtwork } from '../../components/RestaurantArtwork';
+import { StatusPill } from '../../components/StatusPill';
+import { useLocation } from '../../contexts/LocationContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useLocalizedName } from '../../hooks/useLocalizedName';
+import type { SearchResult } from '../../services/apiTypes';
+import { computeDistanceMeters, formatDistance } from '../../utils/distance';
+import { joinMetadata } from '../../utils/joinMetadata';
+
+interface SearchResultRowProps {
+  result: SearchResult;
+  /** The restaurant's position in the user's ranking, if it is there. */
+  ownPosition: number | undefined;
+  onOpen: () => void;
+  onRegister: () => void;
+}
+
+export function SearchResultRow({
+  result: { restaurant, matchedDish, isNearby },
+  ownPosition,
+  onOpen,
+  onRegister,
+}: SearchResultRowProps): ReactElement {
+  const { t } = useTranslation(['search', 'common']);
+  const { formatCategory, formatWalkingTime } = useFormatters();
+  const localizeName = useLocalizedName();
+  const isLargeText = useIsLargeText();
+  const { origin } = useLocation();
+  const { name, category, photoUrl, neighbourhood, neighbourhoodRank } = restaurant;
+  const scope = localizeName(neighbourhood.name);
+  const formatLength = isNearby ? formatWalkingTime : formatDistance;
+
+  const renderTrailing = () => {
+    if (restaurant.isClosed) {
+      return <StatusPill label={t('closed')} tone="error" style={styles.pill} />;
+    }
+    if (ownPosition !== undefined) {
+      const label = t('ownPosition', { position: ownPosition });
+      return <StatusPill label={label} tone="primary" style={styles.pill} />;
+    }
+    const label = t('beenHereLabel', { name });
+    return isLargeText ? (
+      <IconButton icon={faPlus} variant="round" label={label} onPress={onRegister} />
+    ) : (
+      <Button
+        label={t('beenHere')}
+        aria-label={label}
+        variant="secondary"
+        size="small"
+        onPress={onRegister}
+      />
+    );
+  };
+
+  return (
+    <RankRow
+      leading={
+        <RestaurantArtwork category={category} dishId={matchedDish?.id} photoUrl={photoUrl} />
+      }
+      title={name}
+      subtitle={[
+        joinMetadata(
+          matchedDish ? localizeName(matchedDish.name) : formatCategory(category),
+          origin ? formatLength(computeDistanceMeters(origin, restaurant)) : undefined,
+        ),
+        neighbourhoodRank ? t('common:units.rankIn', { rank: neighbourhoodRank, scope }) : scope,
+      ].join('\n')}
+      trailing={renderTrailing()}
+      onPress={onOpen}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pill: { alignSelf: 'center' } });
