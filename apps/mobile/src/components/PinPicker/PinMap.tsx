@@ -26,12 +26,14 @@ const PIN_SIZE = 44;
 
 interface PinMapProps {
   initialCenter: Coordinates | null | undefined;
+  isInitialCenterApproximate: boolean;
   canUseCurrentLocation: boolean;
   onConfirm: (coordinates: Coordinates) => void;
 }
 
 export function PinMap({
   initialCenter,
+  isInitialCenterApproximate,
   canUseCurrentLocation,
   onConfirm,
 }: PinMapProps): ReactElement {
@@ -51,8 +53,9 @@ export function PinMap({
   );
 
   const isPrecise = region.lngDelta <= MAX_PRECISE_LNG_DELTA;
-  const isStartAcceptable =
-    Boolean(initialCenter) || (canUseCurrentLocation && origin?.source === 'device');
+  const isStartAcceptable = initialCenter
+    ? !isInitialCenterApproximate
+    : canUseCurrentLocation && origin?.source === 'device';
   const hasMoved = computeDistanceMeters(initialRegion, region) >= MIN_MOVEMENT_METERS;
 
   return (

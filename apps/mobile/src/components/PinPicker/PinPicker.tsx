@@ -9,6 +9,8 @@ import { PinMap } from './PinMap';
 interface PinPickerProps extends FullScreenModalProps {
   /** The default is the user's position. */
   initialCenter?: Coordinates | null;
+  /** With true, the map must move before the pin can be confirmed. */
+  isInitialCenterApproximate?: boolean;
   /** Whether the phone's location may serve as the pin. */
   canUseCurrentLocation: boolean;
   /** Does not close the picker. */
@@ -18,6 +20,7 @@ interface PinPickerProps extends FullScreenModalProps {
 /** A full-screen map that moves under a fixed pin. */
 export function PinPicker({
   initialCenter,
+  isInitialCenterApproximate = false,
   canUseCurrentLocation,
   onConfirm,
   ...modalProps
@@ -28,7 +31,11 @@ export function PinPicker({
   return (
     <FullScreenModal {...modalProps}>
       {map.isAvailable ? (
-        <PinMap initialCenter={initialCenter} {...contentProps} />
+        <PinMap
+          initialCenter={initialCenter}
+          isInitialCenterApproximate={isInitialCenterApproximate}
+          {...contentProps}
+        />
       ) : (
         <PinFallback onClose={modalProps.onClose} {...contentProps} />
       )}
