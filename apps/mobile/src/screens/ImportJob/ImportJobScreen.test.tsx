@@ -1,0 +1,68 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createAccount } from '../../../test/accounts';
+import { createDeferred } from '../../../test/deferred';
+import { createImportItem, createImportJob, IMPORT_ID } from '../../../test/imports';
+import { mockServer } from '../../../test/mockServer';
+import { navigateTo, renderApp } from '../../../test/renderApp';
+import type { ImportJob } from '../../services/apiTypes';
+
+const JOB_PATH = `/imports/${IMPORT_ID}`;
+
+async function openJob(overrides: Partial<ImportJob>) {
+  mockServer.onGet(JOB_PATH).reply(200, createImportJob(overrides));
+  await renderApp({ account: createAccount() });
+  await navigateTo('ImportJob', { importId: IMPORT_ID });
+}
+
+/** Deselects the first of two items and returns a function that fails the save. */
+async function deselectWithHeldResponse(): Promise<() => Promise<void>> {
+  const response = createDeferred<[number]>();
+  mockServer.onPatch(`${JOB_PATH}/items`).reply(() => response.promise);
+  await openJob({
+    items: [createImportItem({ name: 'Alpha' }), createImportItem({ index: 1, name: 'Bravo' })],
+  });
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Alpha' }));
+  await waitFor(() => expect(mockServer.history.patch).toHaveLength(1));
+  return () => act(async () => response.resolve([500]));
+}
+
+it('shows the counts of a job that is parsing', async () => {
+  await openJob({ status: 'parsing', processedCount: 240, totalCount: 1412 });
+
+  expect(await screen.findByText('240 of 1,412')).toBeOnTheScreen();
+});
+
+it('shows a decision before the server answers', async () => {
+  const failSave = await deselectWithHeldResponse();
+
+  expect(screen.getByRole('checkbox', { name: 'Alpha' })).not.toBeChecked();
+  await failSave();
+});
+
+it('reports and rolls back a decision whose save fails', async () => {
+  const failSave = await deselectWithHeldResponse();
+
+  await failSave();
+
+  expect(await screen.findByText("Couldn't save that change")).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Alpha' })).toBeChecked();
+});
+
+it('does not confirm a selection whose save fails', async () => {
+  const failSave = await deselectWithHeldResponse();
+  fireEvent.press(screen.getByRole('button', { name: 'Add 1 to Unranked' }));
+
+  await failSave();
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Add 2 to Unranked' })).toBeEnabled(),
+  );
+  expect(mockServer.history.post).toEqual([]);
+});
+
+it('does not blame a file when a provider sends an unreadable list', async () => {
+  await openJob({ status: 'failed', source: 'kakao', errorCode: 'unsupported_format' });
+
+  expect(await screen.findByText(/^Kakao sent the list in a form/)).toBeOnTheScreen();
+});
