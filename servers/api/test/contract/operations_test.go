@@ -98,6 +98,7 @@ func buildExamples(f fixture) map[string]example {
 		"POST /imports/{id}/items/{index}/resolve": {access: ownerAccess, id: f.importID, body: testserver.JSON{"position": position}},
 
 		"GET /moderation/queue":                              {access: moderatorAccess},
+		"GET /moderation/suspensions":                        {access: moderatorAccess},
 		"POST /moderation/posts/{id}/hide":                   {access: moderatorAccess, id: f.postID},
 		"POST /moderation/posts/{id}/dismiss":                {access: moderatorAccess, id: f.postID},
 		"POST /moderation/restaurant-reports/{id}/dismiss":   {access: moderatorAccess, id: unknownID},
