@@ -1159,6 +1159,26 @@ paths:
         '204': { description: No content }
         default: { $ref: '#/components/responses/Error' }
 
+  /moderation/suspensions:
+    get:
+      tags: [moderation]
+      operationId: listSuspensions
+      summary: Suspended users, most recent first
+      x-required-role: moderator
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [suspensions]
+                properties:
+                  suspensions:
+                    type: array
+                    items: { $ref: '#/components/schemas/Suspension' }
+        default: { $ref: '#/components/responses/Error' }
+
   /moderation/suspensions/{id}:
     put:
       tags: [moderation]
@@ -1923,8 +1943,18 @@ components:
 
     ModerationQueue:
       type: object
-      required: [reportedPosts, restaurantReports, duplicateCandidates]
+      description: Each list holds its 50 oldest items. The counts cover all open items.
+      required:
+        - reportedPosts
+        - restaurantReports
+        - duplicateCandidates
+        - reportedPostCount
+        - restaurantReportCount
+        - duplicateCandidateCount
       properties:
+        reportedPostCount: { type: integer }
+        restaurantReportCount: { type: integer }
+        duplicateCandidateCount: { type: integer }
         reportedPosts:
           type: array
           items: { $ref: '#/components/schemas/ReportedPost' }
@@ -1934,6 +1964,13 @@ components:
         duplicateCandidates:
           type: array
           items: { $ref: '#/components/schemas/DuplicateCandidate' }
+
+    Suspension:
+      type: object
+      required: [user, suspendedAt]
+      properties:
+        user: { $ref: '#/components/schemas/UserSummary' }
+        suspendedAt: { type: string, format: date-time }
 
     MergeRequest:
       type: object

@@ -113,7 +113,7 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		DB: db, Clock: serverClock, Catalog: restaurantCatalog, Dishes: services.Dishes, Restaurants: services.Restaurants, Ranking: services.Ranking,
 	})
 	services.Deletion = deletion.NewService(deletion.Dependencies{
-		DB: db, Clock: serverClock, Media: services.Media, Dishes: services.Dishes, Ranking: services.Ranking,
+		DB: db, Clock: serverClock, Media: services.Media, Dishes: services.Dishes, Restaurants: services.Restaurants, Ranking: services.Ranking,
 	})
 	return services
 }
