@@ -19,4 +19,4 @@ export function BadgeImage({ badge, size }: { badge: Badge; size: number }): Rea
   );
 }
 
-const styles = StyleSheet.create({ locked: { opacity: 0.45, filter: 'grayscale(1)' } });
+const styles = StyleSheet.create({ locked: { opacity: 0.6, filter: 'grayscale(1)' } });

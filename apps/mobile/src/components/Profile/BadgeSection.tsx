@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useBadgeTitle } from '../../hooks/useBadgeTitle';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { Badge, Profile } from '../../services/apiTypes';
@@ -18,6 +19,7 @@ const PREVIEW_COUNT = 3;
 export function BadgeSection({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation(['social', 'common']);
   const navigation = useRootNavigation();
+  const { formatCategory } = useFormatters();
   const getBadgeTitle = useBadgeTitle();
   const isLargeText = useIsLargeText();
 
@@ -36,7 +38,9 @@ export function BadgeSection({ profile }: { profile: Profile }): ReactElement {
           <Card key={index} padding="none" style={[styles.tile, !isLargeText && styles.tileInRow]}>
             <BadgeImage badge={badge} size={48} />
             <Text variant="captionBold" align="center">
-              {getBadgeTitle(badge)}
+              {badge.category && !badge.earnedAt
+                ? formatCategory(badge.category)
+                : getBadgeTitle(badge)}
             </Text>
             <BadgeStatus badge={badge} />
           </Card>

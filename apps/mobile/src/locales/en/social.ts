@@ -44,7 +44,7 @@ export const social = {
     failed: "Couldn't block {{nickname}}",
   },
   blockedUsers: {
-    title: 'Blocked people',
+    title: 'Blocked users',
     explanation: "You and these people can't see each other's posts or profiles.",
     unblock: 'Unblock',
     unblockUser: 'Unblock {{nickname}}',
@@ -81,6 +81,7 @@ export const social = {
     emptyTitle: 'Your feed starts here',
     emptyMessage: 'Follow a few people, or rank places to meet your taste twins.',
     suggestions: 'People to follow',
+    suggestionsFailed: "Couldn't load people to follow",
     end: "You're all caught up",
   },
   pagination: { failed: "Couldn't load more" },

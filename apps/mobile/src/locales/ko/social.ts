@@ -82,6 +82,7 @@ export const social: typeof english = {
     emptyTitle: '피드를 채워 볼까요?',
     emptyMessage: '마음에 드는 사람을 팔로우하거나, 순위를 매겨 입맛 쌍둥이를 만나 보세요.',
     suggestions: '추천 팔로우',
+    suggestionsFailed: '추천 팔로우를 불러오지 못했어요',
     end: '새 소식을 모두 봤어요',
   },
   pagination: { failed: '더 불러오지 못했어요' },
@@ -108,7 +109,7 @@ export const social: typeof english = {
   },
   profile: {
     title: '프로필',
-    ownTitle: '내 정보',
+    ownTitle: '마이',
     goBack: '돌아가기',
     settings: '설정',
     menu: '프로필 메뉴',

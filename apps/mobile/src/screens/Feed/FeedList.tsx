@@ -8,6 +8,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { NextPageFooter } from '../../components/NextPageFooter';
 import { PostCard } from '../../components/PostCard';
 import { useFeed } from '../../hooks/useFeed';
+import { useProfile } from '../../hooks/useProfile';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import type { Post } from '../../services/apiTypes';
@@ -16,12 +17,17 @@ import { spacing } from '../../theme/layout';
 import { loadNextPage } from '../../utils/pagination';
 import { FeedEnd } from './FeedEnd';
 import { FeedSkeleton } from './FeedSkeleton';
+import { FollowSuggestions } from './FollowSuggestions';
+
+/** A user who follows fewer people than this sees suggestions above the posts, and otherwise below. */
+const MIN_FOLLOWING_COUNT = 5;
 
 const renderPost = ({ item }: { item: Post }) => <PostCard post={item} />;
 const getPostId = (post: Post) => post.id;
 const getPostType = (post: Post) => (post.photoUrl ? 'photo' : 'artwork');
 
-export function FeedList(): ReactElement {
+export function FeedList({ userId }: { userId: string }): ReactElement {
+  const { data: profile } = useProfile(userId);
   const query = useFeed();
   const queryClient = useQueryClient();
   const paddingBottom = useBottomInset() + spacing.lg;
@@ -42,6 +48,10 @@ export function FeedList(): ReactElement {
     );
   }
 
+  const isEmpty = query.data.length === 0;
+  const areSuggestionsFirst =
+    isEmpty || (profile !== undefined && profile.followingCount < MIN_FOLLOWING_COUNT);
+
   return (
     <FlashList
       ref={listRef}
@@ -50,11 +60,15 @@ export function FeedList(): ReactElement {
       keyExtractor={getPostId}
       getItemType={getPostType}
       ItemSeparatorComponent={Divider}
+      ListHeaderComponent={areSuggestionsFirst ? <FollowSuggestions /> : null}
       ListFooterComponent={
         query.hasNextPage ? (
           <NextPageFooter query={query} />
         ) : (
-          <FeedEnd isEmpty={query.data.length === 0} />
+          <>
+            <FeedEnd isEmpty={isEmpty} />
+            {!areSuggestionsFirst && <FollowSuggestions />}
+          </>
         )
       }
       onEndReached={() => loadNextPage(query)}

@@ -13,10 +13,10 @@ import { FeedList } from './FeedList';
 
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation('social');
-  const { isSignedIn } = useAuth();
+  const { account } = useAuth();
   const navigation = useRootNavigation();
 
-  const twinsButton = isSignedIn && (
+  const twinsButton = account && (
     <IconButton
       variant="round"
       icon={faUserGroup}
@@ -27,9 +27,9 @@ export function FeedScreen(): ReactElement {
 
   return (
     <Screen header={<LargeTitleHeader title={t('feed.title')} actions={twinsButton} />}>
-      {isSignedIn ? (
+      {account ? (
         <PostMenuProvider>
-          <FeedList />
+          <FeedList userId={account.id} />
         </PostMenuProvider>
       ) : (
         <GuestState feature="feed" />

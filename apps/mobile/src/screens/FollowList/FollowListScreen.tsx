@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { FollowRow } from '../../components/FollowRow';
 import { GuestState } from '../../components/GuestState';
 import { NextPageFooter } from '../../components/NextPageFooter';
 import { RowListSkeleton } from '../../components/RowListSkeleton';
@@ -23,6 +22,7 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { illustrations } from '../../theme/artwork';
 import { spacing } from '../../theme/layout';
 import { loadNextPage } from '../../utils/pagination';
+import { FollowRow } from './FollowRow';
 
 const RELATIONS: FollowRelation[] = ['followers', 'following'];
 

@@ -59,7 +59,7 @@ function SharedRestaurantList({ title, restaurants }: SharedRestaurantListProps)
   }
 
   return (
-    <>
+    <View role="group" aria-label={title}>
       <SectionHeader title={title} />
       <DividedRows>
         {restaurants.map(({ restaurant, viewerPosition, userPosition }) => (
@@ -84,7 +84,7 @@ function SharedRestaurantList({ title, restaurants }: SharedRestaurantListProps)
           />
         ))}
       </DividedRows>
-    </>
+    </View>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRootNavigation } from '../navigation/useRootNavigation';
-import type { UserListItem } from '../services/apiTypes';
-import { Avatar } from './Avatar';
-import { FollowButton } from './FollowButton';
-import { RankRow } from './RankRow';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import type { UserListItem } from '../../services/apiTypes';
+import { Avatar } from '../../components/Avatar';
+import { FollowButton } from '../../components/FollowButton';
+import { RankRow } from '../../components/RankRow';
 
 export function FollowRow({ item }: { item: UserListItem }): ReactElement {
   const { t } = useTranslation('social');
