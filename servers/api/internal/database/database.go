@@ -33,6 +33,8 @@ func Open(databaseURL string, maxConnections int) (*DB, error) {
 	connectionConfig.ConnectTimeout = connectTimeout
 	// JIT compilation takes longer than any query here.
 	connectionConfig.RuntimeParams["jit"] = "off"
+	// So does starting parallel workers.
+	connectionConfig.RuntimeParams["max_parallel_workers_per_gather"] = "0"
 
 	pool := stdlib.OpenDB(*connectionConfig)
 	pool.SetMaxOpenConns(maxConnections)
