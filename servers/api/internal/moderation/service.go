@@ -1,4 +1,6 @@
-// Package moderation handles reports, merges and suspensions.
+// Package moderation handles reports, duplicate candidates, merges, corrections and suspensions.
+//
+// Callers check the moderator role. Each action that changes something is recorded in the same transaction.
 package moderation
 
 import (
@@ -22,17 +24,28 @@ type Dependencies struct {
 	Ranking     *ranking.Service
 }
 
-// Service implements the use cases of this package.
+// Service takes users' reports and applies moderators' decisions.
 type Service struct {
 	Dependencies
+	repository repository
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies}
+	return &Service{Dependencies: dependencies, repository: repository{db: dependencies.DB}}
 }
 
-// FindDuplicateCandidates is the nightly job.
-func (service *Service) FindDuplicateCandidates(ctx context.Context) error {
-	return ctx.Err()
+// runWithMergeLock runs operation in a transaction during which no other transaction merges restaurants.
+func (service *Service) runWithMergeLock(ctx context.Context, operation func(ctx context.Context) error) error {
+	return service.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := service.DB.LockKey(ctx, "restaurant-merge"); err != nil {
+			return err
+		}
+		return operation(ctx)
+	})
+}
+
+func (service *Service) recordAction(ctx context.Context, performed action) error {
+	performed.CreatedAt = service.Clock.Now()
+	return service.repository.insertAction(ctx, performed)
 }
