@@ -3,6 +3,8 @@ CREATE TABLE import_jobs (
     id               uuid PRIMARY KEY,
     user_id          uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     source           text NOT NULL CHECK (source IN ('naver', 'kakao', 'google')),
+    input_kind       text NOT NULL CHECK (input_kind IN ('file', 'text', 'names')),
+    file_name        text NOT NULL,
     status           text NOT NULL CHECK (status IN ('parsing', 'review', 'done', 'failed')),
     error_code       text NOT NULL,
     title            text NOT NULL,
@@ -21,16 +23,17 @@ CREATE TABLE import_jobs (
 CREATE INDEX import_jobs_user ON import_jobs (user_id, created_at);
 CREATE INDEX import_jobs_queue ON import_jobs (sequence_number) WHERE status = 'parsing';
 
--- A row exists only while its job is parsing, since an upload can hold the user's home address.
-CREATE TABLE import_inputs (
-    job_id    uuid PRIMARY KEY REFERENCES import_jobs ON DELETE CASCADE,
-    kind      text NOT NULL CHECK (kind IN ('file', 'text', 'names')),
-    file_name text NOT NULL,
-    content   bytea NOT NULL
+-- Rows exist only while their job is parsing, since an upload can hold the user's home address.
+-- Chunks let a replica store and load an upload without holding it in memory.
+CREATE TABLE import_input_chunks (
+    job_id  uuid NOT NULL REFERENCES import_jobs ON DELETE CASCADE,
+    index   integer NOT NULL,
+    content bytea NOT NULL,
+    PRIMARY KEY (job_id, index)
 );
 
 -- Large uploads are archives, so compressing them again only costs time.
-ALTER TABLE import_inputs ALTER content SET STORAGE EXTERNAL;
+ALTER TABLE import_input_chunks ALTER content SET STORAGE EXTERNAL;
 
 CREATE TABLE import_items (
     job_id           uuid NOT NULL REFERENCES import_jobs ON DELETE CASCADE,

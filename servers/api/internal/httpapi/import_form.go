@@ -3,6 +3,7 @@ package httpapi
 import (
 	"errors"
 	"io"
+	"io/fs"
 	"mime/multipart"
 	"net/http"
 	"net/url"
@@ -12,11 +13,14 @@ import (
 	"matjjang.app/api/internal/httpapi/openapi"
 	"matjjang.app/api/internal/importer"
 	"matjjang.app/api/internal/importer/savedlist"
+	"matjjang.app/api/internal/importer/spool"
 )
 
-// readImportForm reads "source" and exactly one of "file", "text" and "names", in any order.
-func readImportForm(form *multipart.Reader) (savedlist.Provider, importer.Input, error) {
-	var source string
+const maxImportSourceBytes = 100
+
+// readImportForm reads "source" and exactly one of "file", "text" and "names", in any order. The input is written to content.
+func readImportForm(form *multipart.Reader, content *spool.File) (savedlist.Provider, importer.Input, error) {
+	var source strings.Builder
 	var input importer.Input
 	for {
 		part, err := form.NextPart()
@@ -24,41 +28,41 @@ func readImportForm(form *multipart.Reader) (savedlist.Provider, importer.Input,
 			break
 		}
 		if err != nil {
-			return "", input, apperror.NewInvalidRequest("multipart body is malformed")
-		}
-		content, err := readImportPart(part)
-		if err != nil {
-			return "", input, err
+			return "", input, newMalformedFormError()
 		}
 		switch kind := importer.InputKind(part.FormName()); kind {
 		case importer.InputKindFile, importer.InputKindText, importer.InputKindNames:
 			if input.Kind != "" {
 				return "", input, apperror.NewInvalidRequest("file, text and names are mutually exclusive")
 			}
-			input = importer.Input{Kind: kind, FileName: decodeFileName(part.FileName()), Content: content}
+			err = copyImportPart(content, part, kind.GetMaxBytes())
+			input = importer.Input{Kind: kind, FileName: decodeFileName(part.FileName()), Content: content.NewReader()}
 		case "source":
-			source = string(content)
+			err = copyImportPart(&source, part, maxImportSourceBytes)
+		}
+		if err != nil {
+			return "", input, err
 		}
 	}
-	if !openapi.ImportSource(source).Valid() || input.Kind == "" {
+	if !openapi.ImportSource(source.String()).Valid() || input.Kind == "" {
 		return "", input, apperror.NewInvalidRequest("form needs a valid source, and one of file, text and names")
 	}
-	return savedlist.Provider(source), input, nil
+	return savedlist.Provider(source.String()), input, nil
 }
 
-func readImportPart(part *multipart.Part) ([]byte, error) {
-	maxBytes := int64(importer.MaxTextBytes)
-	if importer.InputKind(part.FormName()) == importer.InputKindFile {
-		maxBytes = importer.MaxFileBytes
-	}
-	content, err := io.ReadAll(http.MaxBytesReader(nil, part, maxBytes))
+func copyImportPart(target io.Writer, part *multipart.Part, maxBytes int64) error {
+	_, err := io.Copy(target, http.MaxBytesReader(nil, part, maxBytes))
 	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return nil, apperror.New(apperror.KindTooLarge, "import_too_large", "field %.20q exceeds %d bytes", part.FormName(), maxBytes)
+		return apperror.New(apperror.KindTooLarge, "import_too_large", "field %q exceeds %d bytes", part.FormName(), maxBytes)
 	}
-	if err != nil {
-		return nil, apperror.NewInvalidRequest("multipart body is malformed")
+	if _, isFileError := errors.AsType[*fs.PathError](err); err != nil && !isFileError {
+		return newMalformedFormError()
 	}
-	return content, nil
+	return err
+}
+
+func newMalformedFormError() error {
+	return apperror.NewInvalidRequest("multipart body is malformed")
 }
 
 // decodeFileName undoes the percent-encoding that React Native's FormData applies, and returns storable text.

@@ -7,10 +7,17 @@ import (
 
 	"matjjang.app/api/internal/httpapi/openapi"
 	"matjjang.app/api/internal/importer"
+	"matjjang.app/api/internal/importer/spool"
 )
 
 func (h handlers) CreateImport(ctx context.Context, request openapi.CreateImportRequestObject) (openapi.CreateImportResponseObject, error) {
-	source, input, err := readImportForm(request.Body)
+	// The body is spooled first, so that a slow upload holds no database connection.
+	content, err := spool.Create()
+	if err != nil {
+		return nil, err
+	}
+	defer content.Discard()
+	source, input, err := readImportForm(request.Body, content)
 	if err != nil {
 		return nil, err
 	}

@@ -51,6 +51,14 @@ func TestImport_ReadsGoogleListWithoutCoordinates(t *testing.T) {
 	assert.NotNil(t, job.Items[0].ApproximatePosition)
 }
 
+func TestImport_ReadsUploadOfSeveralChunks(t *testing.T) {
+	padding := []byte(strings.Repeat("\n", 3<<20))
+
+	job := newImportSession(t).importFile(append(padding, readImportSample(t, "google", "list_chinese_header.csv")...))
+
+	assert.Equal(t, []string{"小雨牛肉麵: unmatched"}, describeImportItems(job.Items))
+}
+
 func TestImport_AcceptsEmptyList(t *testing.T) {
 	job := newImportSession(t).importFile(readImportSample(t, "google", "list_empty.csv"))
 
@@ -129,7 +137,7 @@ func TestImport_DiscardsInputOnceParsed(t *testing.T) {
 	session.importFile(readImportSample(t, "google", "labeled_places.json"))
 	session.importNames("등불주점")
 
-	assert.Zero(t, session.countRows("import_inputs"))
+	assert.Zero(t, session.countRows("import_input_chunks"))
 }
 
 func TestCreateImport_RejectsIncompleteOrAmbiguousForm(t *testing.T) {

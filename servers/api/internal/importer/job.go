@@ -1,6 +1,7 @@
 package importer
 
 import (
+	"io"
 	"time"
 
 	"github.com/google/uuid"
@@ -30,19 +31,29 @@ const (
 	InputKindNames InputKind = "names"
 )
 
+// GetMaxBytes returns the size limit of an input of this kind.
+func (kind InputKind) GetMaxBytes() int64 {
+	if kind == InputKindFile {
+		return MaxFileBytes
+	}
+	return MaxTextBytes
+}
+
 // Input is what the user submitted.
 type Input struct {
 	Kind     InputKind
 	FileName string
-	Content  []byte
+	Content  io.Reader
 }
 
 // Job is one import.
 type Job struct {
-	ID     uuid.UUID
-	UserID uuid.UUID
-	Source savedlist.Provider
-	Status Status
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	Source    savedlist.Provider
+	InputKind InputKind
+	FileName  string
+	Status    Status
 	// ErrorCode is empty unless Status is StatusFailed.
 	ErrorCode      savedlist.ErrorCode
 	Title          string

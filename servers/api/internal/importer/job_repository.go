@@ -26,13 +26,8 @@ func (repository jobRepository) selectJobs(ctx context.Context) *gorm.DB {
 	return repository.db.Session(ctx).Table("import_jobs")
 }
 
-func (repository jobRepository) insert(ctx context.Context, job Job, input Input) error {
-	if err := repository.selectJobs(ctx).Create(&job).Error; err != nil {
-		return err
-	}
-	return repository.db.Session(ctx).Exec(
-		"INSERT INTO import_inputs (job_id, kind, file_name, content) VALUES (?, ?, ?, ?)",
-		job.ID, input.Kind, input.FileName, input.Content).Error
+func (repository jobRepository) insert(ctx context.Context, job Job) error {
+	return repository.selectJobs(ctx).Create(&job).Error
 }
 
 func (repository jobRepository) countCreatedAfter(ctx context.Context, userID uuid.UUID, after time.Time) (jobCount int64, err error) {
@@ -67,14 +62,11 @@ func (repository jobRepository) markDone(ctx context.Context, jobID uuid.UUID) e
 
 // delete updates the job first, so that it waits for a worker that is storing items.
 func (repository jobRepository) delete(ctx context.Context, jobID uuid.UUID) error {
-	changes := map[string]any{"is_deleted": true, "status": StatusDone, "title": ""}
+	changes := map[string]any{"is_deleted": true, "status": StatusDone, "title": "", "file_name": ""}
 	if err := repository.selectJobs(ctx).Where("id = ?", jobID).Updates(changes).Error; err != nil {
 		return err
 	}
-	if err := repository.db.Session(ctx).Exec("DELETE FROM import_items WHERE job_id = ?", jobID).Error; err != nil {
-		return err
-	}
-	return repository.deleteInput(ctx, jobID)
+	return repository.db.Session(ctx).Exec("DELETE FROM import_items WHERE job_id = ?", jobID).Error
 }
 
 // claimNext takes leases from the database's clock, which all replicas share.
@@ -94,14 +86,6 @@ func (repository jobRepository) claimNext(ctx context.Context, leaseDuration tim
 	return job, result.RowsAffected == 1, nil
 }
 
-func (repository jobRepository) getInput(ctx context.Context, jobID uuid.UUID) (input Input, err error) {
-	err = repository.db.Session(ctx).Table("import_inputs").Take(&input, "job_id = ?", jobID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return input, errLeaseLost
-	}
-	return input, err
-}
-
 func (repository jobRepository) renewLease(ctx context.Context, job Job, leaseDuration time.Duration) error {
 	return repository.updateClaimed(ctx, job, map[string]any{
 		"lease_expires_at": gorm.Expr("now() + make_interval(secs => ?)", leaseDuration.Seconds()),
@@ -117,14 +101,10 @@ func (repository jobRepository) updateProgress(ctx context.Context, job Job, pro
 }
 
 func (repository jobRepository) finish(ctx context.Context, job Job) error {
-	err := repository.updateClaimed(ctx, job, map[string]any{
+	return repository.updateClaimed(ctx, job, map[string]any{
 		"source": job.Source, "status": job.Status, "error_code": job.ErrorCode, "title": job.Title, "lease_expires_at": nil,
 		"processed_count": job.ProcessedCount, "total_count": job.TotalCount, "skipped_count": job.SkippedCount,
 	})
-	if err != nil {
-		return err
-	}
-	return repository.deleteInput(ctx, job.ID)
 }
 
 // updateClaimed returns errLeaseLost unless job is the latest attempt at a job that is still parsing.
@@ -134,8 +114,4 @@ func (repository jobRepository) updateClaimed(ctx context.Context, job Job, chan
 		return errLeaseLost
 	}
 	return result.Error
-}
-
-func (repository jobRepository) deleteInput(ctx context.Context, jobID uuid.UUID) error {
-	return repository.db.Session(ctx).Exec("DELETE FROM import_inputs WHERE job_id = ?", jobID).Error
 }

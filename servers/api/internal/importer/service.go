@@ -45,6 +45,7 @@ type Service struct {
 	Dependencies
 	providerClient *fetch.Client
 	jobs           jobRepository
+	inputs         inputRepository
 	items          itemRepository
 	candidates     candidateRepository
 	links          linkRepository
@@ -59,6 +60,7 @@ func NewService(dependencies Dependencies) *Service {
 		Dependencies:   dependencies,
 		providerClient: fetch.NewClient(dependencies.HTTPClient),
 		jobs:           jobRepository{dependencies.DB},
+		inputs:         inputRepository{dependencies.DB},
 		items:          itemRepository{dependencies.DB},
 		candidates:     candidateRepository{dependencies.DB},
 		links:          linkRepository{dependencies.DB},
@@ -69,7 +71,10 @@ func NewService(dependencies Dependencies) *Service {
 
 // CreateJob stores input for the worker and returns the job's id.
 func (service *Service) CreateJob(ctx context.Context, userID uuid.UUID, source savedlist.Provider, input Input) (uuid.UUID, error) {
-	job := Job{ID: uuid.New(), UserID: userID, Source: source, Status: StatusParsing, CreatedAt: service.Clock.Now()}
+	job := Job{
+		ID: uuid.New(), UserID: userID, Source: source, InputKind: input.Kind, FileName: input.FileName,
+		Status: StatusParsing, CreatedAt: service.Clock.Now(),
+	}
 	err := service.runWithUserLock(ctx, userID, func(ctx context.Context) error {
 		jobCount, err := service.jobs.countCreatedAfter(ctx, userID, job.CreatedAt.Add(-24*time.Hour))
 		if err != nil {
@@ -78,7 +83,10 @@ func (service *Service) CreateJob(ctx context.Context, userID uuid.UUID, source 
 		if jobCount >= maxDailyJobCount {
 			return apperror.New(apperror.KindRateLimited, "import_limit_reached", "limit is %d imports in 24 hours", maxDailyJobCount)
 		}
-		return service.jobs.insert(ctx, job, input)
+		if err := service.jobs.insert(ctx, job); err != nil {
+			return err
+		}
+		return service.inputs.insert(ctx, job.ID, input.Content)
 	})
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("create import: %w", err)
@@ -115,7 +123,10 @@ func (service *Service) DeleteJob(ctx context.Context, userID, jobID uuid.UUID) 
 		if _, err := service.jobs.get(ctx, userID, jobID); err != nil {
 			return err
 		}
-		return service.jobs.delete(ctx, jobID)
+		if err := service.jobs.delete(ctx, jobID); err != nil {
+			return err
+		}
+		return service.inputs.delete(ctx, jobID)
 	})
 }
 

@@ -2,6 +2,7 @@ package importer
 
 import (
 	"context"
+	"strings"
 
 	"matjjang.app/api/internal/importer/google"
 	"matjjang.app/api/internal/importer/kakao"
@@ -9,22 +10,36 @@ import (
 	"matjjang.app/api/internal/importer/naver"
 	"matjjang.app/api/internal/importer/savedlist"
 	"matjjang.app/api/internal/importer/sharelink"
+	"matjjang.app/api/internal/importer/spool"
 )
 
-// readList returns the list in input and its real provider, which may differ from chosenSource.
-func (service *Service) readList(
-	ctx context.Context, chosenSource savedlist.Provider, input Input, reportProgress savedlist.ProgressFunc,
-) (savedlist.List, savedlist.Provider, error) {
-	switch input.Kind {
-	case InputKindFile:
-		list, err := google.ParseExport(input.FileName, input.Content)
+// readList returns the list in the job's input and its real provider, which may differ from job.Source.
+func (service *Service) readList(ctx context.Context, job Job, reportProgress savedlist.ProgressFunc) (savedlist.List, savedlist.Provider, error) {
+	if job.InputKind == InputKindFile {
+		list, err := service.parseUpload(ctx, job)
 		return list, savedlist.ProviderGoogle, err
-	case InputKindNames:
-		list, err := namelist.Parse(string(input.Content))
-		return list, chosenSource, err
-	default:
-		return service.fetchSharedList(ctx, string(input.Content), reportProgress)
 	}
+	var text strings.Builder
+	if err := service.inputs.copyTo(ctx, job.ID, &text); err != nil {
+		return savedlist.List{}, "", err
+	}
+	if job.InputKind == InputKindNames {
+		list, err := namelist.Parse(text.String())
+		return list, job.Source, err
+	}
+	return service.fetchSharedList(ctx, text.String(), reportProgress)
+}
+
+func (service *Service) parseUpload(ctx context.Context, job Job) (savedlist.List, error) {
+	upload, err := spool.Create()
+	if err != nil {
+		return savedlist.List{}, err
+	}
+	defer upload.Discard()
+	if err := service.inputs.copyTo(ctx, job.ID, upload); err != nil {
+		return savedlist.List{}, err
+	}
+	return google.ParseExport(job.FileName, upload.NewReader())
 }
 
 func (service *Service) fetchSharedList(

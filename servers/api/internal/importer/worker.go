@@ -110,11 +110,7 @@ func (service *Service) parseAndMatch(ctx context.Context, job Job) error {
 			service.Logger.DebugContext(ctx, "import progress was not stored", "jobId", job.ID, "error", err)
 		}
 	}
-	input, err := service.jobs.getInput(ctx, job.ID)
-	if err != nil {
-		return err
-	}
-	list, source, err := service.readList(ctx, job.Source, input, reportProgress)
+	list, source, err := service.readList(ctx, job, reportProgress)
 	if err != nil {
 		return err
 	}
@@ -135,6 +131,9 @@ func (service *Service) finishJob(ctx context.Context, job Job, items []*Item) e
 	job.ProcessedCount, job.TotalCount = len(items), len(items)
 	return service.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		if err := service.jobs.finish(ctx, job); err != nil {
+			return err
+		}
+		if err := service.inputs.delete(ctx, job.ID); err != nil {
 			return err
 		}
 		return service.items.save(ctx, items)

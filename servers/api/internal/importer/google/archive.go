@@ -2,8 +2,6 @@ package google
 
 import (
 	"archive/tar"
-	"archive/zip"
-	"bytes"
 	"compress/gzip"
 	"errors"
 	"fmt"
@@ -17,20 +15,19 @@ import (
 
 const (
 	maxDecompressedBytes = 200 << 20
-	maxZipEntryCount     = 50_000
+	// maxZipDirectoryBytes bounds the number of entries, which archive/zip loads all at once.
+	maxZipDirectoryBytes = 5 << 20
+
+	zipSignature  = "PK\x03\x04"
+	gzipSignature = "\x1f\x8b"
 )
 
 var (
-	errArchiveTooLarge = fmt.Errorf("archive expands past %d bytes: %w", maxDecompressedBytes, savedlist.ErrTooLarge)
+	errArchiveTooLarge      = fmt.Errorf("archive expands past %d bytes: %w", maxDecompressedBytes, savedlist.ErrTooLarge)
+	errZipDirectoryTooLarge = fmt.Errorf("zip directory exceeds %d bytes: %w", maxZipDirectoryBytes, savedlist.ErrTooLarge)
 
-	zipSignature               = []byte("PK\x03\x04")
-	zipDirectoryEntrySignature = []byte("PK\x01\x02")
-	gzipSignature              = []byte("\x1f\x8b")
-	documentExtensions         = []string{".csv", ".json", ".geojson", ".kml", ".kmz"}
+	documentExtensions = []string{".csv", ".json", ".geojson", ".kml", ".kmz"}
 )
-
-func isZip(content []byte) bool  { return bytes.HasPrefix(content, zipSignature) }
-func isGzip(content []byte) bool { return bytes.HasPrefix(content, gzipSignature) }
 
 // archiveParser adds the lists of one archive, and of the KMZ files in it, to builder.
 type archiveParser struct {
@@ -41,11 +38,11 @@ type archiveParser struct {
 	hasLabeledPlaces bool
 }
 
-// parseArchive checks the decompressed size before it parses any entry. Nothing is written to disk.
-func parseArchive(content []byte, builder *savedlist.Builder) error {
+// parseArchive checks the decompressed size before it parses any entry. No entry is written to disk.
+func parseArchive(content *io.SectionReader, builder *savedlist.Builder) error {
 	parser := archiveParser{builder: builder, remainingBytes: maxDecompressedBytes}
 	parse := parser.parseTarGzip
-	if isZip(content) {
+	if hasSignature(content, zipSignature) {
 		parse = parser.parseZip
 	}
 	switch err := parse(content); {
@@ -60,13 +57,10 @@ func parseArchive(content []byte, builder *savedlist.Builder) error {
 	}
 }
 
-func (parser *archiveParser) parseZip(content []byte) error {
-	if bytes.Count(content, zipDirectoryEntrySignature) > maxZipEntryCount {
-		return fmt.Errorf("archive exceeds %d entries: %w", maxZipEntryCount, savedlist.ErrTooLarge)
-	}
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+func (parser *archiveParser) parseZip(content *io.SectionReader) error {
+	archive, err := openZip(content)
 	if err != nil {
-		return wrapArchiveError(err)
+		return err
 	}
 	// archive/zip fails a read that exceeds the declared size, so the declared sizes are a true bound.
 	for _, file := range archive.File {
@@ -80,7 +74,7 @@ func (parser *archiveParser) parseZip(content []byte) error {
 		}
 		entry, err := file.Open()
 		if err != nil {
-			return wrapArchiveError(err)
+			return wrapReadError(err)
 		}
 		if err := errors.Join(parser.parseEntry(entry, file.FileInfo().Size()), entry.Close()); err != nil {
 			return err
@@ -89,21 +83,21 @@ func (parser *archiveParser) parseZip(content []byte) error {
 	return nil
 }
 
-func (parser *archiveParser) parseTarGzip(content []byte) error {
+func (parser *archiveParser) parseTarGzip(content *io.SectionReader) error {
 	// A gzip stream declares no reliable size, so a first pass measures it.
-	stream, err := gzip.NewReader(bytes.NewReader(content))
+	stream, err := gzip.NewReader(io.NewSectionReader(content, 0, content.Size()))
 	if err != nil {
-		return wrapArchiveError(err)
+		return wrapReadError(err)
 	}
 	streamBytes, err := io.Copy(io.Discard, io.LimitReader(stream, maxDecompressedBytes+1))
 	if err != nil {
-		return wrapArchiveError(err)
+		return wrapReadError(err)
 	}
 	if streamBytes > maxDecompressedBytes {
 		return errArchiveTooLarge
 	}
-	if err := stream.Reset(bytes.NewReader(content)); err != nil {
-		return wrapArchiveError(err)
+	if err := stream.Reset(io.NewSectionReader(content, 0, content.Size())); err != nil {
+		return wrapReadError(err)
 	}
 	return parser.parseTar(tar.NewReader(stream))
 }
@@ -115,7 +109,7 @@ func (parser *archiveParser) parseTar(archive *tar.Reader) error {
 			return nil
 		}
 		if err != nil {
-			return wrapArchiveError(err)
+			return wrapReadError(err)
 		}
 		if header.Typeflag != tar.TypeReg {
 			continue
@@ -134,17 +128,14 @@ func (parser *archiveParser) parseTar(archive *tar.Reader) error {
 }
 
 func (parser *archiveParser) parseEntry(entry io.Reader, sizeBytes int64) error {
-	if sizeBytes > maxDocumentBytes {
-		return fmt.Errorf("archive entry exceeds %d bytes: %w", maxDocumentBytes, savedlist.ErrTooLarge)
-	}
-	content, err := io.ReadAll(entry)
+	content, err := readDocument(entry, sizeBytes)
 	if err != nil {
-		return wrapArchiveError(err)
+		return err
 	}
-	if isZip(content) && !parser.isInNestedZip {
+	if section := newSectionReader(content); hasSignature(section, zipSignature) && !parser.isInNestedZip {
 		parser.isInNestedZip = true
 		defer func() { parser.isInNestedZip = false }()
-		return parser.parseZip(content)
+		return parser.parseZip(section)
 	}
 
 	switch err := parseDocument(content, parser.builder); {
@@ -172,8 +163,4 @@ func isDocumentName(entryName string) bool {
 		return false
 	}
 	return slices.Contains(documentExtensions, strings.ToLower(path.Ext(entryName)))
-}
-
-func wrapArchiveError(err error) error {
-	return fmt.Errorf("read archive: %w: %w", err, savedlist.ErrUnsupportedFormat)
 }

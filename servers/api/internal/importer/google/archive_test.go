@@ -7,6 +7,7 @@ import (
 	"compress/gzip"
 	"fmt"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -134,7 +135,7 @@ func TestParseExport_FailsArchiveWithCause(t *testing.T) {
 		for format, buildArchive := range archiveBuilders {
 			t.Run(description+"/"+format, func(t *testing.T) {
 				t.Parallel()
-				_, err := ParseExport("", buildArchive(t, testCase.entries...))
+				_, err := ParseExport("", newSectionReader(buildArchive(t, testCase.entries...)))
 
 				assert.ErrorIs(t, err, testCase.expected)
 			})
@@ -145,7 +146,15 @@ func TestParseExport_FailsArchiveWithCause(t *testing.T) {
 func TestParseExport_CountsNestedKMZTowardLimit(t *testing.T) {
 	kmz := archiveEntry{"Trip.kmz", buildZip(t, archiveEntry{"image.png", make([]byte, maxDecompressedBytes/10)})}
 
-	_, err := ParseExport("", buildZip(t, slices.Repeat([]archiveEntry{kmz}, 11)...))
+	_, err := ParseExport("", newSectionReader(buildZip(t, slices.Repeat([]archiveEntry{kmz}, 11)...)))
+
+	assert.ErrorIs(t, err, savedlist.ErrTooLarge)
+}
+
+func TestParseExport_RefusesZipWithOversizedDirectory(t *testing.T) {
+	entry := archiveEntry{name: strings.Repeat("a", maxZipDirectoryBytes/100)}
+
+	_, err := ParseExport("", newSectionReader(buildZip(t, slices.Repeat([]archiveEntry{entry}, 101)...)))
 
 	assert.ErrorIs(t, err, savedlist.ErrTooLarge)
 }
@@ -155,7 +164,7 @@ func TestParseExport_RefusesTruncatedArchive(t *testing.T) {
 		t.Run(format, func(t *testing.T) {
 			archive := buildArchive(t, listSampleEntries(t)...)
 
-			_, err := ParseExport("", archive[:len(archive)/2])
+			_, err := ParseExport("", newSectionReader(archive[:len(archive)/2]))
 
 			assert.ErrorIs(t, err, savedlist.ErrUnsupportedFormat)
 		})
@@ -168,7 +177,7 @@ func BenchmarkParseExport_RefuseOversizedArchive(b *testing.B) {
 			archive := buildArchive(b, listOversizedEntries()...)
 			b.ReportAllocs()
 			for b.Loop() {
-				_, err := ParseExport("", archive)
+				_, err := ParseExport("", newSectionReader(archive))
 				require.ErrorIs(b, err, savedlist.ErrTooLarge)
 			}
 		})

@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"errors"
 	"fmt"
+	"io"
 	"path"
 	"regexp"
 	"strings"
@@ -32,13 +33,13 @@ var jsonObjectPattern = regexp.MustCompile(`^\s*\{\s*"`)
 
 // ParseExport parses a .zip, .tgz or .kmz archive, or one CSV, GeoJSON or KML file. The format is
 // taken from content; fileName only provides the title of a single list.
-func ParseExport(fileName string, content []byte) (savedlist.List, error) {
+func ParseExport(fileName string, content *io.SectionReader) (savedlist.List, error) {
 	var builder savedlist.Builder
 	var err error
-	if isZip(content) || isGzip(content) {
+	if hasSignature(content, zipSignature) || hasSignature(content, gzipSignature) {
 		err = parseArchive(content, &builder)
 	} else {
-		err = parseDocument(content, &builder)
+		err = readAndParseDocument(content, &builder)
 	}
 	if err != nil {
 		return savedlist.List{}, fmt.Errorf("parse export: %w", err)
@@ -56,10 +57,30 @@ func getTitle(fileName string) string {
 	}
 }
 
-func parseDocument(content []byte, builder *savedlist.Builder) error {
-	if len(content) > maxDocumentBytes {
-		return fmt.Errorf("file exceeds %d bytes: %w", maxDocumentBytes, savedlist.ErrTooLarge)
+func readAndParseDocument(file *io.SectionReader, builder *savedlist.Builder) error {
+	content, err := readDocument(file, file.Size())
+	if err != nil {
+		return err
 	}
+	return parseDocument(content, builder)
+}
+
+func readDocument(reader io.Reader, sizeBytes int64) ([]byte, error) {
+	if sizeBytes > maxDocumentBytes {
+		return nil, fmt.Errorf("file exceeds %d bytes: %w", maxDocumentBytes, savedlist.ErrTooLarge)
+	}
+	content, err := io.ReadAll(reader)
+	if err != nil {
+		return nil, wrapReadError(err)
+	}
+	return content, nil
+}
+
+func wrapReadError(err error) error {
+	return fmt.Errorf("read export: %w: %w", err, savedlist.ErrUnsupportedFormat)
+}
+
+func parseDocument(content []byte, builder *savedlist.Builder) error {
 	text, _, err := transform.Bytes(transform.Chain(unicode.BOMOverride(transform.Nop), encoding.UTF8Validator), content)
 	switch {
 	case err != nil && (isKML(content) || embeddedMapsURLPattern.Match(content)):

@@ -33,7 +33,7 @@ func readSample(t testing.TB, fileName string) string {
 
 func parseContent(t *testing.T, content string) savedlist.List {
 	t.Helper()
-	list, err := ParseExport("", []byte(content))
+	list, err := ParseExport("", newSectionReader([]byte(content)))
 	require.NoError(t, err)
 	return list
 }
@@ -73,7 +73,7 @@ func TestParseExport_ReadsSamples(t *testing.T) {
 	}
 	for fileName, expected := range cases {
 		t.Run(fileName, func(t *testing.T) {
-			actual, err := ParseExport(fileName, []byte(readSample(t, fileName)))
+			actual, err := ParseExport(fileName, newSectionReader([]byte(readSample(t, fileName))))
 
 			require.NoError(t, err)
 			assert.Equal(t, expected, actual)
@@ -135,7 +135,7 @@ func TestParseExport_FailsWithCause(t *testing.T) {
 	}
 	for description, testCase := range cases {
 		t.Run(description, func(t *testing.T) {
-			actual, err := ParseExport("", []byte(testCase.content))
+			actual, err := ParseExport("", newSectionReader([]byte(testCase.content)))
 
 			require.ErrorIs(t, err, testCase.expected)
 			assert.Empty(t, actual.Items)
@@ -194,7 +194,7 @@ func FuzzParseExport(f *testing.F) {
 	f.Add(buildZip(f, listSampleEntries(f)...))
 	f.Add(buildTarGzip(f, listSampleEntries(f)...))
 	f.Fuzz(func(t *testing.T, content []byte) {
-		list, err := ParseExport("", content)
+		list, err := ParseExport("", newSectionReader(content))
 		if err != nil {
 			require.ErrorAs(t, err, new(savedlist.ErrorCode))
 		}
