@@ -10,12 +10,17 @@ import { Icon } from './Icon';
 import { PhotoViewer } from './PhotoViewer';
 import { Pressable } from './Pressable';
 
+interface PostPhotoProps {
+  post: Pick<Post, 'photoUrl' | 'text'>;
+  style: StyleProp<ViewStyle>;
+}
+
 /** A thumbnail that opens the full photo, or nothing for a post without one. `style` sets its size. */
-export function PostPhoto({ post, style }: { post: Post; style: StyleProp<ViewStyle> }): ReactNode {
+export function PostPhoto({ post, style }: PostPhotoProps): ReactNode {
   const { t } = useTranslation('social');
   const styles = useStyles();
   // The post is stored, not a flag, because a list may recycle this component while the viewer is open.
-  const [openedPost, setOpenedPost] = useState<Post>();
+  const [openedPost, setOpenedPost] = useState<typeof post>();
 
   return (
     <>

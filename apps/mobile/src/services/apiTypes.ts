@@ -61,6 +61,7 @@ export type ReportedPost = Schemas['ReportedPost'];
 export type RestaurantReport = Schemas['RestaurantReport'];
 export type DuplicateCandidate = Schemas['DuplicateCandidate'];
 export type ModerationQueue = Schemas['ModerationQueue'];
+export type Suspension = Schemas['Suspension'];
 export type MergeRequest = Schemas['MergeRequest'];
 export type MergePreview = Schemas['MergePreview'];
 export type RestaurantCorrection = Schemas['RestaurantCorrection'];
