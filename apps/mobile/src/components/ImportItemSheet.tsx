@@ -2,18 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatformServices } from '../contexts/PlatformServicesContext';
-import { useFormatters } from '../hooks/useFormatters';
-import { useLocalizedName } from '../hooks/useLocalizedName';
 import type { Coordinate, ImportItem, RestaurantSummary } from '../services/apiTypes';
 import { illustrations, type Artwork } from '../theme/artwork';
-import { formatItemDistance, getItemPosition } from '../utils/importItem';
-import { joinMetadata } from '../utils/joinMetadata';
+import { getItemPosition } from '../utils/importItem';
 import { MAX_RESTAURANT_NAME_LENGTH } from '../utils/restaurantLimits';
 import { ArtworkTile } from './ArtworkTile';
 import { DividedRows } from './DividedRows';
+import { ImportSuggestionRow } from './ImportSuggestionRow';
 import { PinPicker } from './PinPicker/PinPicker';
 import { RankRow } from './RankRow';
-import { RestaurantArtwork } from './RestaurantArtwork';
 import { RestaurantPicker } from './RestaurantPicker';
 import { Sheet } from './Sheet/Sheet';
 
@@ -49,8 +46,6 @@ export function ImportItemSheet({
 }: ImportItemSheetProps): ReactElement {
   const { t } = useTranslation('imports');
   const { map } = usePlatformServices();
-  const { formatCategory } = useFormatters();
-  const localizeName = useLocalizedName();
   const [openPicker, setOpenPicker] = useState<'restaurant' | 'pin' | null>(null);
   const center = getItemPosition(item) ?? item.approximatePosition;
 
@@ -75,16 +70,10 @@ export function ImportItemSheet({
       <Sheet {...sheetProps}>
         <DividedRows>
           {suggestions.map((restaurant) => (
-            <RankRow
+            <ImportSuggestionRow
               key={restaurant.id}
-              leading={<RestaurantArtwork category={restaurant.category} size={TILE_SIZE} />}
-              title={restaurant.name}
-              subtitle={joinMetadata(
-                formatCategory(restaurant.category),
-                restaurant.address || localizeName(restaurant.neighbourhood.name),
-              )}
-              metric={t('item.thisOne')}
-              metricCaption={formatItemDistance(item, restaurant)}
+              item={item}
+              restaurant={restaurant}
               onPress={() => {
                 sheetProps.onClose();
                 onLink(restaurant);
@@ -120,6 +109,7 @@ export function ImportItemSheet({
         isOpen={openPicker === 'pin'}
         title={item.name}
         initialCenter={center}
+        isInitialCenterApproximate={!getItemPosition(item)}
         canUseCurrentLocation={false}
         onConfirm={(position) => {
           setOpenPicker(null);

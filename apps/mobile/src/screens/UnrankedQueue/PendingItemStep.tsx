@@ -1,13 +1,17 @@
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { DividedRows } from '../../components/DividedRows';
 import { IconNote } from '../../components/IconNote';
 import { ImportItemSheet } from '../../components/ImportItemSheet';
+import { ImportSuggestionRow } from '../../components/ImportSuggestionRow';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast/showToast';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -44,6 +48,7 @@ export function PendingItemStep({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isFavouriteOnly, setIsFavouriteOnly] = useState(false);
   const { item } = pendingItem;
+  const suggestions = listSuggestions(item, restaurantsById);
   const isSaving = resolveItem.isPending || deselectItem.isPending;
 
   const openSheet = (options: { isFavouriteOnly: boolean }) => {
@@ -51,29 +56,44 @@ export function PendingItemStep({
     setIsSheetOpen(true);
   };
 
+  /** Resolves to whether `save` succeeded. */
   const reportSave = async (save: Promise<unknown>, successTitle: string) => {
     try {
       await save;
       showToast({ type: 'success', title: successTitle, message: item.name });
-      if (isFavouriteOnly) {
-        onNotVisited();
-      }
+      return true;
     } catch (error) {
       showToast({ type: 'error', title: t('queue.saveFailed'), message: getErrorMessage(error) });
+      return false;
     }
   };
 
-  const handleResolve = (resolution: ImportItemResolution) =>
-    reportSave(
-      resolveItem.mutateAsync({ pendingItem, resolution: { ...resolution, isFavouriteOnly } }),
-      t(isFavouriteOnly ? 'queue.movedToFavourites' : 'queue.located'),
-    );
+  const saveVisit = async (resolution: ImportItemResolution) => {
+    await reportSave(resolveItem.mutateAsync({ pendingItem, resolution }), t('queue.located'));
+  };
 
+  const saveFavourite = async (resolution: ImportItemResolution) => {
+    const save = resolveItem.mutateAsync({
+      pendingItem,
+      resolution: { ...resolution, isFavouriteOnly: true },
+    });
+    if (await reportSave(save, t('queue.movedToFavourites'))) {
+      onNotVisited();
+    }
+  };
+
+  const dismissItem = async () => {
+    if (await reportSave(deselectItem.mutateAsync(pendingItem), t('queue.dismissed'))) {
+      onNotVisited();
+    }
+  };
+
+  const handleResolve = isFavouriteOnly ? saveFavourite : saveVisit;
   const dismissAction = {
     label: t('queue.dismiss'),
     description: t('queue.dismissDescription'),
     artwork: illustrations.inbox,
-    onPress: () => reportSave(deselectItem.mutateAsync(pendingItem), t('queue.dismissed')),
+    onPress: dismissItem,
   };
 
   return (
@@ -99,12 +119,31 @@ export function PendingItemStep({
     >
       <ScrollView contentContainerStyle={styles.content}>
         <QueueCard
-          artwork={categoryArtwork[item.category ?? 'other']}
+          artwork={item.category ? categoryArtwork[item.category] : illustrations.map}
           name={item.name}
           details={item.category ? formatCategory(item.category) : ''}
           address={item.address}
           badge={t('item.noPosition')}
         />
+        {suggestions.length > 0 && (
+          <View style={styles.suggestions}>
+            <Text variant="label" role="heading">
+              {t('queue.suggestions', { count: suggestions.length })}
+            </Text>
+            <Card padding="rows">
+              <DividedRows>
+                {suggestions.map((restaurant) => (
+                  <ImportSuggestionRow
+                    key={restaurant.id}
+                    item={item}
+                    restaurant={restaurant}
+                    onPress={() => saveVisit({ restaurantId: restaurant.id })}
+                  />
+                ))}
+              </DividedRows>
+            </Card>
+          </View>
+        )}
         <IconNote icon={faLocationDot} text={t('queue.pendingMessage')} />
       </ScrollView>
       <ImportItemSheet
@@ -113,7 +152,7 @@ export function PendingItemStep({
         title={t(isFavouriteOnly ? 'queue.favouriteTitle' : 'queue.locateTitle')}
         subtitle={isFavouriteOnly ? t('queue.favouriteSubtitle', { name: item.name }) : item.name}
         item={item}
-        suggestions={listSuggestions(item, restaurantsById)}
+        suggestions={suggestions}
         extraAction={isFavouriteOnly ? dismissAction : undefined}
         onLink={(restaurant) => handleResolve({ restaurantId: restaurant.id })}
         onPin={(position) => handleResolve({ position })}
@@ -129,4 +168,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },
+  suggestions: { gap: spacing.sm },
 });

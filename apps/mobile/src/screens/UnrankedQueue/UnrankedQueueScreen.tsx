@@ -65,14 +65,14 @@ export function UnrankedQueueScreen({
             isQueueRun: true,
           });
         }}
-      >
-        <SwitchRow
-          label={t('queue.postToFeed')}
-          description={t('queue.postToFeedDescription')}
-          value={shouldCreatePost}
-          onValueChange={setShouldCreatePost}
-        />
-      </VisitStep>
+        postToggle={
+          <SwitchRow
+            label={t('queue.postToFeed')}
+            value={shouldCreatePost}
+            onValueChange={setShouldCreatePost}
+          />
+        }
+      />
     );
   }
 

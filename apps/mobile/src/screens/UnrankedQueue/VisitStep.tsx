@@ -1,12 +1,11 @@
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DishPicker } from '../../components/DishPicker/DishPicker';
-import { Divider } from '../../components/Divider';
 import { IconNote } from '../../components/IconNote';
 import { PublicationFields, type Publication } from '../../components/PublicationFields';
 import { Screen } from '../../components/Screen';
@@ -24,22 +23,24 @@ import { formatDistance } from '../../utils/distance';
 import { joinMetadata } from '../../utils/joinMetadata';
 import { QueueCard } from './QueueCard';
 
-interface VisitStepProps extends PropsWithChildren {
+interface VisitStepProps {
   header: ReactNode;
+  /** Stays above the buttons, so that nothing is posted with the toggle out of sight. */
+  postToggle: ReactNode;
   visit: Visit;
   distanceMeters: number | undefined;
   onRank: (fields: Omit<RankingOptions, 'shouldCreatePost'>) => void;
   onNotVisited: () => void;
 }
 
-/** The whole screen for an unranked visit. `children` are the settings of the run. */
+/** The whole screen for an unranked visit. */
 export function VisitStep({
   header,
+  postToggle,
   visit,
   distanceMeters,
   onRank,
   onNotVisited,
-  children,
 }: VisitStepProps): ReactElement {
   const { t } = useTranslation(['imports', 'ranking']);
   const { formatCategory } = useFormatters();
@@ -88,19 +89,22 @@ export function VisitStep({
     <Screen
       header={header}
       footer={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('queue.notVisited')}
-            isLoading={removeVisit.isPending}
-            onPress={handleNotVisited}
-          />
-          <Button
-            label={t('queue.rank')}
-            isDisabled={publicName === '' || removeVisit.isPending}
-            onPress={handleRank}
-          />
-        </ButtonRow>
+        <>
+          {postToggle}
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('queue.notVisited')}
+              isLoading={removeVisit.isPending}
+              onPress={handleNotVisited}
+            />
+            <Button
+              label={t('queue.rank')}
+              isDisabled={publicName === '' || removeVisit.isPending}
+              onPress={handleRank}
+            />
+          </ButtonRow>
+        </>
       }
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -127,10 +131,6 @@ export function VisitStep({
           selectedDishIds={dishIds}
           onChange={setDishIds}
         />
-        <View>
-          <Divider />
-          {children}
-        </View>
       </ScrollView>
     </Screen>
   );
