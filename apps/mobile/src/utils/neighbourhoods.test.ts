@@ -23,12 +23,12 @@ describe('filterNeighbourhoods', () => {
 });
 
 describe('groupByCity', () => {
-  it('puts the largest city first and sorts its neighbourhoods by name', () => {
+  it('groups in the given order', () => {
     const actual = groupByCity(NEIGHBOURHOODS, (name) => name.en);
 
     expect(actual.map((group) => [group.city, listIds(group.neighbourhoods)])).toEqual([
-      ['Seoul', ['euljiro', 'seongsu']],
       ['Busan', ['haeundae']],
+      ['Seoul', ['seongsu', 'euljiro']],
     ]);
   });
 });

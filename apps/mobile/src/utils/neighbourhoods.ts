@@ -19,22 +19,17 @@ export function filterNeighbourhoods(
   );
 }
 
-/** Orders cities by descending size, and the neighbourhoods of each by name. */
+/** Keeps the order of `neighbourhoods`, for the cities and within each. */
 export function groupByCity(
   neighbourhoods: Neighbourhood[],
   localizeName: (name: LocalizedName) => string,
 ): CityGroup[] {
-  const byName = [...neighbourhoods].sort((first, second) =>
-    localizeName(first.name).localeCompare(localizeName(second.name)),
-  );
   const groups = new Map<string, CityGroup>();
-  for (const neighbourhood of byName) {
+  for (const neighbourhood of neighbourhoods) {
     const city = localizeName(neighbourhood.city);
     const group = groups.get(city) ?? { city, neighbourhoods: [] };
     group.neighbourhoods.push(neighbourhood);
     groups.set(city, group);
   }
-  return [...groups.values()].sort(
-    (first, second) => second.neighbourhoods.length - first.neighbourhoods.length,
-  );
+  return [...groups.values()];
 }

@@ -42,3 +42,14 @@ func selectPersonal(own []ownRestaurant, matches recommendation.Matches) []recom
 	}
 	return nearest
 }
+
+// omitFirstPage removes the restaurants that Home already shows as community recommendations.
+func omitFirstPage(own []ownRestaurant, pages [][]recommendation.Recommendation) []ownRestaurant {
+	if len(pages) == 0 {
+		return own
+	}
+	shownIDs := listRestaurantIDs(pages[0])
+	return slices.DeleteFunc(slices.Clone(own), func(restaurant ownRestaurant) bool {
+		return slices.Contains(shownIDs, restaurant.ID)
+	})
+}

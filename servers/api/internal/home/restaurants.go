@@ -54,7 +54,7 @@ func (service *Service) fillRestaurants(ctx context.Context, viewerID uuid.UUID,
 	if err != nil {
 		return err
 	}
-	chosen := choices{pages: pages, own: own, personal: selectPersonal(own, matches)}
+	chosen := choices{pages: pages, own: own, personal: selectPersonal(omitFirstPage(own, pages), matches)}
 	for _, candidate := range best[:min(topRestaurantCount, len(best))] {
 		chosen.topIDs = append(chosen.topIDs, candidate.RestaurantID)
 	}

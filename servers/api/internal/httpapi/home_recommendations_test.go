@@ -155,6 +155,14 @@ func TestGetHome_PersonalRecommendationsIncludeIneligibleRestaurantsInRange(t *t
 	assert.ElementsMatch(t, []string{"ranked: Baekban", "unranked: Bibimbap", "favourite: Curry"}, actual)
 }
 
+func TestGetHome_PersonalRecommendationsDoNotRepeatCommunityOnes(t *testing.T) {
+	fixture := newHomeFixture(t)
+	fixture.user.CreateVisit(fixture.addRestaurant("Shown Baekban"))
+	fixture.user.CreateVisit(fixture.addRestaurant("Second Baekban"))
+
+	assert.Equal(t, []string{"unranked: Second Baekban"}, listPersonalEntries(fixture.getHome("timeBand=lunch")))
+}
+
 func TestGetHome_PersonalRecommendationsFallBackToNearestOfKnownCategory(t *testing.T) {
 	fixture := newHomeFixture(t)
 	user, point := fixture.user, testserver.Euljiro

@@ -29,9 +29,13 @@ export function CitySection({
   const [isExpanded, setIsExpanded] = useState(false);
   const title = city || t('picker.otherCity');
   const canToggle = isCollapsible && neighbourhoods.length > COLLAPSED_COUNT;
-  const visible = neighbourhoods.filter(
-    ({ id }, index) => !canToggle || isExpanded || index < COLLAPSED_COUNT || id === selectedId,
-  );
+  // The server lists a city's best-known neighbourhoods first. A full list is easier to scan by name.
+  const visible =
+    canToggle && !isExpanded
+      ? neighbourhoods.filter(({ id }, index) => index < COLLAPSED_COUNT || id === selectedId)
+      : [...neighbourhoods].sort((first, second) =>
+          localizeName(first.name).localeCompare(localizeName(second.name)),
+        );
   const toggleAction = {
     label: isExpanded
       ? t('picker.showFewer')

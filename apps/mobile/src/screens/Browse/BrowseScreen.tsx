@@ -45,7 +45,7 @@ export function BrowseScreen({ route }: RootScreenProps<'Browse'>): ReactElement
           <DishFilterChip
             dish={dish}
             category={filter.category}
-            onSelect={(dishId) => setFilter({ ...filter, dishId })}
+            onSelect={(dishId) => setFilter(dishId ? { dishId } : { category: filter.category })}
           />
         </ChipRow>
         <CategoryFilter

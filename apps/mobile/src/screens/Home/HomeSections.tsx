@@ -73,15 +73,15 @@ export function HomeSections({
         </View>
       )}
 
+      {home.neighbourhoodDishes.length > 0 && (
+        <NeighbourhoodDishes dishes={home.neighbourhoodDishes} />
+      )}
+
       {personalCards.length > 0 && (
         <View role="region" aria-label={t('personal.title')}>
           <SectionHeader title={t('personal.title')} style={styles.gutter} />
           <RecommendationStrip home={home} cards={personalCards} />
         </View>
-      )}
-
-      {home.neighbourhoodDishes.length > 0 && (
-        <NeighbourhoodDishes dishes={home.neighbourhoodDishes} />
       )}
     </View>
   );

@@ -20,7 +20,7 @@ import { joinMetadata } from '../../utils/joinMetadata';
 import type { CardContent } from './cardContent';
 import { getReasonIcon } from './reasonIcons';
 
-export const CARD_WIDTH = 160;
+export const CARD_MIN_WIDTH = 160;
 export const CARD_MIN_HEIGHT = 184;
 
 interface RecommendationCardProps {
@@ -78,7 +78,7 @@ export function RecommendationCard({
 }
 
 const styles = StyleSheet.create({
-  card: { width: CARD_WIDTH },
+  card: { minWidth: CARD_MIN_WIDTH, maxWidth: 208 },
   wideCard: { width: 248 },
   content: {
     flexGrow: 1,
