@@ -3,6 +3,7 @@ package ranking
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -41,6 +42,8 @@ type visitDetailRow struct {
 }
 
 func (row visitDetailRow) toVisit(restaurant catalog.Summary) Visit {
+	// Sorting here costs far less than one ORDER BY per row in the query.
+	slices.Sort(row.DishIDs)
 	return Visit{
 		ID:         row.ID,
 		Restaurant: restaurant,
@@ -57,7 +60,7 @@ func (row visitDetailRow) toVisit(restaurant catalog.Summary) Visit {
 
 const visitDetailsQuery = `
 	SELECT id, restaurant_id, status, position, note, photo_url, memo, created_at,
-		ARRAY(SELECT dish_id FROM visit_dishes WHERE visit_id = visits.id ORDER BY dish_id) AS dish_ids,
+		ARRAY(SELECT dish_id FROM visit_dishes WHERE visit_id = visits.id) AS dish_ids,
 		EXISTS (SELECT FROM posts WHERE visit_id = visits.id) AS has_post
 	FROM visits `
 

@@ -34,7 +34,7 @@ export const ranking: typeof english = {
   queueCard: {
     title_one: '순위를 기다리는 {{count}}곳',
     title_other: '순위를 기다리는 {{count}}곳',
-    message: '가까운 곳부터, 몇 번만 고르면 끝',
+    message: '가까운 곳부터 빠르게',
     start: '시작',
   },
   filters: {

@@ -133,7 +133,12 @@ const useStyles = createThemedStyles(({ colors }) =>
     surface: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
     artwork: { alignItems: 'center', paddingTop: spacing.lg },
     texts: { gap: 2, padding: spacing.lg, paddingTop: spacing.sm },
-    textsOnPhoto: { marginTop: 'auto', paddingTop: spacing.md, backgroundColor: colors.photoScrim },
+    textsOnPhoto: {
+      marginTop: 'auto',
+      paddingTop: spacing.md,
+      paddingBottom: spacing.xl,
+      backgroundColor: colors.photoScrim,
+    },
     label: { position: 'absolute', top: spacing.md, left: spacing.md },
     selection: {
       ...StyleSheet.absoluteFill,
