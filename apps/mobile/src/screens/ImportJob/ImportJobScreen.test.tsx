@@ -66,3 +66,9 @@ it('does not blame a file when a provider sends an unreadable list', async () =>
 
   expect(await screen.findByText(/^Kakao sent the list in a form/)).toBeOnTheScreen();
 });
+
+it('shows a list without items as empty, not as failed', async () => {
+  await openJob({ items: [] });
+
+  expect(await screen.findByText('This list is empty')).toBeOnTheScreen();
+});

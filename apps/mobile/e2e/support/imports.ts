@@ -1,0 +1,70 @@
+import { randomInt } from 'node:crypto';
+import type { Locator, Page } from '@playwright/test';
+import type { Coordinates } from '../../src/platform/types';
+import type { TestUser } from './users';
+
+export type SavedPlace = Coordinates & { name: string };
+
+export interface ExportFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Returns a Takeout `Saved Places.json`. A place at (0, 0) has no position. */
+export function buildGoogleExport(places: SavedPlace[]): ExportFile {
+  const features = places.map(({ name, lat, lng }) => ({
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [lng, lat] },
+    properties: {
+      google_maps_url: `http://maps.google.com/?cid=${randomInt(1, 2 ** 47)}`,
+      location: { name },
+    },
+  }));
+  return {
+    name: 'Saved Places.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(JSON.stringify({ type: 'FeatureCollection', features })),
+  };
+}
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export async function openImportSources(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Ranking' }).click();
+  await getButton(page, 'Import favourites').first().click();
+}
+
+export async function importFile(page: Page, file: ExportFile | string): Promise<void> {
+  await openImportSources(page);
+  await getButton(page, 'Google Maps').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  await (await fileChooser).setFiles(file);
+}
+
+export async function importLink(page: Page, sourceName: string, text: string): Promise<void> {
+  await openImportSources(page);
+  await getButton(page, sourceName).click();
+  await page.getByLabel('Link to your list').fill(text);
+  await getButton(page, 'Read this list').click();
+}
+
+/** Moves the pin away from the map's centre and confirms it. */
+export async function dropPin(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Drop a pin/ }).click();
+  await page.getByLabel('Map. The pin is at its centre.').click({ position: { x: 100, y: 100 } });
+  await getButton(page, 'Use this spot').click();
+}
+
+export async function listVisitNames(
+  user: TestUser,
+  status: 'ranked' | 'unranked',
+): Promise<string[]> {
+  const { data } = await user.api.GET('/visits');
+  return data.visits
+    .filter((visit) => visit.status === status)
+    .map((visit) => visit.restaurant.name);
+}
