@@ -1,7 +1,8 @@
 import type { Coordinates, LocationPermission, LocationService } from '../src/platform/types';
 import { showSystemNotice } from './showSystemNotice';
 
-const POSITION_TIMEOUT_MS = 10_000;
+/** `maximumAge` is the same as on the phone. An emulated position is otherwise reported only once. */
+const POSITION_OPTIONS: PositionOptions = { timeout: 10_000, maximumAge: 60_000 };
 
 const PERMISSION_BY_BROWSER_STATE: Record<PermissionState, LocationPermission> = {
   prompt: 'undetermined',
@@ -20,7 +21,7 @@ function requestPermission(): Promise<LocationPermission> {
     navigator.geolocation.getCurrentPosition(
       () => resolve('granted'),
       (error) => resolve(error.code === error.PERMISSION_DENIED ? 'blocked' : 'granted'),
-      { timeout: POSITION_TIMEOUT_MS },
+      POSITION_OPTIONS,
     );
   });
 }
@@ -30,7 +31,7 @@ function getCurrentPosition(): Promise<Coordinates> {
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
       (error) => reject(new Error(`get position: code ${error.code}: ${error.message}`)),
-      { timeout: POSITION_TIMEOUT_MS },
+      POSITION_OPTIONS,
     );
   });
 }
