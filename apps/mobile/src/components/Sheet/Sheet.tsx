@@ -11,6 +11,7 @@ import { radii, spacing } from '../../theme/layout';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetHandle } from './SheetHandle';
 import { useSheetPresentation } from './useSheetPresentation';
 
 export interface SheetProps extends PropsWithChildren {
@@ -77,26 +78,12 @@ export function Sheet({ isOpen, onClose, title, subtitle, children }: SheetProps
   );
 }
 
-function SheetHandle() {
-  const styles = useStyles();
-
-  return <View style={styles.handle} />;
-}
-
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
     sheet: {
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
       backgroundColor: colors.card,
-    },
-    handle: {
-      width: 36,
-      height: 5,
-      alignSelf: 'center',
-      marginVertical: spacing.sm,
-      borderRadius: radii.full,
-      backgroundColor: colors.divider,
     },
     content: { paddingHorizontal: spacing.gutter },
     header: {

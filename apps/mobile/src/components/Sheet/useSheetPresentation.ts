@@ -1,6 +1,8 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type RefObject } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 
 interface SheetPresentation {
   sheetRef: RefObject<BottomSheetModal | null>;
@@ -25,16 +27,7 @@ export function useSheetPresentation(isOpen: boolean, onClose: () => void): Shee
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useAndroidBack(isOpen, onClose);
 
   // Reports only a swipe or a backdrop press: the owner already knows of a close that it requested.
   const handleDismiss = () => {
