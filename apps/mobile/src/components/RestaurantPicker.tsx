@@ -28,6 +28,8 @@ interface PickerContentProps {
   /** Results near this point come first. The default is the user's position. */
   center?: Coordinates | null;
   excludedRestaurantId?: string;
+  /** Omits the user's private imports, which a moderator cannot see. */
+  isPublicOnly?: boolean;
   /** Does not close the picker. */
   onSelect: (restaurant: RestaurantSummary) => void;
 }
@@ -50,6 +52,7 @@ function PickerContent({
   initialQuery = '',
   center,
   excludedRestaurantId,
+  isPublicOnly = false,
   onSelect,
 }: PickerContentProps) {
   const { t } = useTranslation('search');
@@ -61,7 +64,7 @@ function PickerContent({
   const { results, isSearching, error, refetch } = useRestaurantSearch(text, searchCenter);
   const restaurants = (results ?? [])
     .map((result) => result.restaurant)
-    .filter(({ id }) => id !== excludedRestaurantId);
+    .filter(({ id, isPublic }) => id !== excludedRestaurantId && (isPublic || !isPublicOnly));
 
   const renderRow = (restaurant: RestaurantSummary) => (
     <RankRow

@@ -36,6 +36,7 @@ export const restaurant = {
     morePosts: 'Show more',
     noPosts: 'No posts yet',
     noPostsMessage: 'Been here? Rank it and tell others what to order.',
+    correct: 'Correct details',
     notFound: "This place isn't here any more",
     notFoundMessage: 'It may have been removed. Search to find another.',
   },

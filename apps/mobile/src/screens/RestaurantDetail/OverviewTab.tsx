@@ -1,10 +1,13 @@
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useAuth } from '../../contexts/AuthContext';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { RestaurantDetail, RestaurantSummary } from '../../services/apiTypes';
@@ -27,6 +30,7 @@ interface OverviewTabProps {
 export function OverviewTab({ restaurant, detail, onSeeAllPosts }: OverviewTabProps): ReactElement {
   const { t } = useTranslation(['restaurant', 'common']);
   const navigation = useRootNavigation();
+  const { account } = useAuth();
   const localizeName = useLocalizedName();
   const { dishTags = [], twinRankings = [], postCount = 0 } = detail ?? {};
   const seeAllAction = { label: t('common:actions.seeAll'), onPress: onSeeAllPosts };
@@ -59,6 +63,17 @@ export function OverviewTab({ restaurant, detail, onSeeAllPosts }: OverviewTabPr
           </>
         )}
         {restaurant.isPublic && <ReportProblem restaurant={restaurant} />}
+        {restaurant.isPublic && account?.role === 'moderator' && (
+          <Button
+            label={t('detail.correct')}
+            icon={faPen}
+            variant="text"
+            size="small"
+            onPress={() =>
+              navigation.navigate('CorrectRestaurant', { restaurantId: restaurant.id })
+            }
+          />
+        )}
       </View>
     </View>
   );

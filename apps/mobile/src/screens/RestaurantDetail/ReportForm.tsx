@@ -120,6 +120,7 @@ export function ReportForm({
         initialQuery={restaurant.name}
         center={restaurant}
         excludedRestaurantId={restaurant.id}
+        isPublicOnly
         onSelect={(selected) => {
           setDuplicate(selected);
           setIsPickerOpen(false);
