@@ -45,15 +45,15 @@ END
 $$;
 -- +goose StatementEnd
 
-CREATE INDEX restaurants_position ON restaurants (lat, lng);
+-- The included columns let the nearby search read this index alone.
+CREATE INDEX restaurants_position ON restaurants (lat, lng)
+    INCLUDE (id, search_name, dish_ids, is_public, merged_into, is_closed, is_eligible, elo, ranker_count);
 CREATE INDEX restaurants_neighbourhood_rank ON restaurants (neighbourhood_id, elo DESC, ranker_count DESC, id)
     INCLUDE (lat, lng, category) WHERE is_eligible;
 CREATE INDEX restaurants_overall_rank ON restaurants (elo DESC)
     INCLUDE (id, lat, lng, category, neighbourhood_id, search_name, dish_ids, is_closed, is_eligible, ranker_count)
     WHERE is_eligible;
 CREATE INDEX restaurants_ranked_neighbourhood ON restaurants (neighbourhood_id) WHERE ranker_count > 0;
-CREATE INDEX restaurants_nearby_search ON restaurants (lat, lng)
-    INCLUDE (id, search_name, dish_ids, is_closed, is_eligible, elo, ranker_count) WHERE is_public AND merged_into IS NULL;
 -- The terms are a name's bigrams and its single characters.
 CREATE INDEX restaurants_name_search ON restaurants
     USING gin ((list_bigrams(search_name) || string_to_array(search_name, NULL))) WHERE is_public AND merged_into IS NULL;

@@ -18,8 +18,9 @@ const (
 	// gridSize rows and columns, and those of its topRatedSampleSize best restaurants.
 	gridSize           = 16
 	topRatedSampleSize = maxPinCount - gridSize*gridSize
-	// quotaGrowthFactor multiplies the pins per neighbourhood while the map has room for more.
-	quotaGrowthFactor = 4
+	// While there are fewer than sufficientPinCount pins, the quota per neighbourhood grows by at least quotaGrowthFactor.
+	sufficientPinCount = maxPinCount / 2
+	quotaGrowthFactor  = 4
 )
 
 // Pin is an eligible restaurant on the map.
@@ -51,17 +52,19 @@ func (service *Service) ListPins(ctx context.Context, filter MapFilter) ([]Pin, 
 		return nil, err
 	}
 
-	for quota := maxPinCount/len(neighbourhoodIDs) + 1; ; quota *= quotaGrowthFactor {
+	quota := maxPinCount/len(neighbourhoodIDs) + 1
+	for {
 		pins, err := service.repository.listPins(ctx, filter, neighbourhoodIDs, quota)
 		if err != nil {
 			return nil, err
 		}
 		var largestPinCount int
 		neighbourhoodIDs, largestPinCount = groupPins(pins)
-		if len(pins) == maxPinCount || largestPinCount < quota {
+		if len(pins) >= sufficientPinCount || largestPinCount < quota {
 			slices.SortFunc(pins, comparePins)
 			return pins, nil
 		}
+		quota = max(quota*quotaGrowthFactor, 2*maxPinCount/len(neighbourhoodIDs))
 	}
 }
 

@@ -35,6 +35,7 @@ func (repository repository) listNeighbourhoodIDs(ctx context.Context, centerAre
 func (repository repository) sampleNeighbourhoodIDs(ctx context.Context, filter MapFilter) ([]string, error) {
 	arguments := toMapArguments(filter)
 	arguments["scanSize"], arguments["sampleSize"] = topRatedScanSize, topRatedSampleSize
+	arguments["rowCount"] = gridSize + 1
 	arguments["rowsPerDegree"] = gridSize / max(filter.Viewport.North-filter.Viewport.South, minGridDegrees)
 	arguments["columnsPerDegree"] = gridSize / max(filter.Viewport.computeWidth(), minGridDegrees)
 	var neighbourhoodIDs []string
@@ -42,7 +43,7 @@ func (repository repository) sampleNeighbourhoodIDs(ctx context.Context, filter 
 		WITH cells AS (
 			SELECT array_agg(id) AS member_ids FROM neighbourhoods
 			WHERE `+isInViewport+`
-			GROUP BY floor((lat - @south) * @rowsPerDegree), floor((lng - @west) * @columnsPerDegree)
+			GROUP BY CAST(floor((lat - @south) * @rowsPerDegree) + floor((lng - @west) * @columnsPerDegree) * @rowCount AS integer)
 		)
 		SELECT occupied.neighbourhood_id FROM cells CROSS JOIN LATERAL (
 			SELECT best.neighbourhood_id FROM unnest(member_ids) member_id CROSS JOIN LATERAL (

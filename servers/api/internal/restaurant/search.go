@@ -14,8 +14,9 @@ import (
 )
 
 const (
-	nearbyRadiusM = 3000
-	// maxSectionSize applies to the nearby results, to the others, and to the viewer's private ones.
+	walkingRadiusM = 800
+	nearbyRadiusM  = 3000
+	// maxSectionSize limits each query: within walking distance, nearby, elsewhere and private.
 	maxSectionSize = 20
 	// minPartialDishBytes lets a dish match on part of a spelling from two Hangul syllables or four Latin letters.
 	minPartialDishBytes = 4
@@ -69,7 +70,7 @@ func (service *Service) Search(ctx context.Context, viewerID uuid.UUID, query st
 		if !isPending {
 			continue
 		}
-		// A restaurant can be a hit twice: under its public name and under the viewer's own.
+		// Several queries can hit the same restaurant.
 		delete(summaries, hit.ID)
 		result := SearchResult{Restaurant: summary, IsNearby: center != nil && geo.DistanceM(*center, summary.Point) <= nearbyRadiusM}
 		if matchedDish, ok := dishes.Find(hit.MatchedDishID); ok {
@@ -85,12 +86,9 @@ func (service *Service) Search(ctx context.Context, viewerID uuid.UUID, query st
 }
 
 func (service *Service) listHits(ctx context.Context, viewerID uuid.UUID, terms searchTerms, center *geo.Point) ([]searchHit, error) {
-	var nearbyHits []searchHit
-	if center != nil {
-		var err error
-		if nearbyHits, err = service.repository.searchNearby(ctx, terms, *center); err != nil {
-			return nil, err
-		}
+	nearbyHits, err := service.searchNearby(ctx, terms, center)
+	if err != nil {
+		return nil, err
 	}
 	otherHits, err := service.repository.searchElsewhere(ctx, terms, center)
 	if err != nil {
@@ -101,6 +99,19 @@ func (service *Service) listHits(ctx context.Context, viewerID uuid.UUID, terms 
 		return nil, err
 	}
 	return slices.Concat(nearbyHits, otherHits, privateHits), nil
+}
+
+// searchNearby looks within walkingRadiusM, and widens to nearbyRadiusM unless that fills the section.
+func (service *Service) searchNearby(ctx context.Context, terms searchTerms, center *geo.Point) ([]searchHit, error) {
+	if center == nil {
+		return nil, nil
+	}
+	hits, err := service.repository.searchNearby(ctx, terms, *center, walkingRadiusM)
+	if err != nil || len(hits) == maxSectionSize {
+		return hits, err
+	}
+	widerHits, err := service.repository.searchNearby(ctx, terms, *center, nearbyRadiusM)
+	return append(hits, widerHits...), err
 }
 
 // searchPrivateNames matches the viewer's own wording of the restaurants that they imported.

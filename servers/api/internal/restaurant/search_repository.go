@@ -3,6 +3,7 @@ package restaurant
 import (
 	"context"
 	"fmt"
+	"maps"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -17,10 +18,11 @@ const (
 	maxIndexedMatchCount = 400
 )
 
-// Fragments of the two search queries. strpos, unlike LIKE, gives % and _ no meaning.
+// Fragments of the two search queries.
 const (
 	isSearchable = `is_public AND merged_into IS NULL`
-	isMatch      = `(strpos(search_name, @text) > 0 OR dish_ids && CAST(@dishIDs AS text[]))`
+	isMatch      = `(search_name LIKE @pattern OR dish_ids && CAST(@dishIDs AS text[]))`
+	isElsewhere  = `(CAST(@lat AS float8) IS NULL OR distance_m(lat, lng, @lat, @lng) > @radiusM)`
 	matchColumns = `id, lat, lng, search_name, dish_ids, is_closed, is_eligible, elo, ranker_count`
 	hitColumns   = `id, (
 		SELECT dish_id FROM unnest(CAST(@dishIDs AS text[])) dish_id WHERE dish_id = ANY(dish_ids) LIMIT 1
@@ -33,9 +35,9 @@ type privateName struct {
 	Name         string
 }
 
-func (repository repository) searchNearby(ctx context.Context, terms searchTerms, center geo.Point) ([]searchHit, error) {
-	arguments := toBoxArguments(geo.BoundingBox(center, nearbyRadiusM))
-	addSearchArguments(arguments, terms, &center)
+func (repository repository) searchNearby(ctx context.Context, terms searchTerms, center geo.Point, radiusM float64) ([]searchHit, error) {
+	arguments := toSearchArguments(terms, &center, radiusM)
+	maps.Copy(arguments, toBoxArguments(geo.BoundingBox(center, radiusM)))
 	var hits []searchHit
 	err := repository.db.Session(ctx).Raw(`
 		SELECT `+hitColumns+` FROM restaurants
@@ -50,29 +52,32 @@ func (repository repository) searchNearby(ctx context.Context, terms searchTerms
 }
 
 // searchElsewhere returns matches farther than nearbyRadiusM from center, or anywhere if center is nil.
+// It reads the GIN indexes only if the top-rated restaurants do not fill the section.
 func (repository repository) searchElsewhere(ctx context.Context, terms searchTerms, center *geo.Point) ([]searchHit, error) {
-	arguments := map[string]any{"scanSize": topRatedScanSize, "maxMatchCount": maxIndexedMatchCount}
-	addSearchArguments(arguments, terms, center)
+	arguments := toSearchArguments(terms, center, nearbyRadiusM)
+	arguments["scanSize"], arguments["maxMatchCount"] = topRatedScanSize, maxIndexedMatchCount
 	var hits []searchHit
 	// MATERIALIZED hides LIMIT from the planner, which would otherwise expect a table scan to end early.
 	err := repository.db.Session(ctx).Raw(`
-		WITH name_matches AS MATERIALIZED (
+		WITH top_matches AS (
+			SELECT * FROM (SELECT `+matchColumns+` FROM restaurants WHERE is_eligible ORDER BY elo DESC LIMIT @scanSize) top_rated
+			WHERE `+isMatch+` AND `+isElsewhere+`
+			LIMIT @limit
+		), name_matches AS MATERIALIZED (
 			SELECT `+matchColumns+` FROM restaurants
-			WHERE `+isSearchable+` AND strpos(search_name, @text) > 0
+			WHERE `+isSearchable+` AND search_name LIKE @pattern
 				AND (list_bigrams(search_name) || string_to_array(search_name, NULL)) @> CASE
 					WHEN char_length(@text) = 1 THEN string_to_array(@text, NULL) ELSE list_bigrams(@text)
 				END
 		), dish_matches AS MATERIALIZED (
 			SELECT `+matchColumns+` FROM restaurants WHERE `+isSearchable+` AND dish_ids && CAST(@dishIDs AS text[])
-		), top_rated AS (
-			SELECT `+matchColumns+` FROM restaurants WHERE is_eligible ORDER BY elo DESC LIMIT @scanSize
+		), indexed_matches AS (
+			(SELECT * FROM name_matches LIMIT @maxMatchCount) UNION ALL (SELECT * FROM dish_matches LIMIT @maxMatchCount)
 		)
 		SELECT `+hitColumns+` FROM (
-			(SELECT * FROM name_matches LIMIT @maxMatchCount)
-			UNION (SELECT * FROM dish_matches LIMIT @maxMatchCount)
-			UNION (SELECT * FROM top_rated WHERE `+isMatch+` LIMIT @maxMatchCount)
+			SELECT * FROM top_matches
+			UNION SELECT * FROM indexed_matches WHERE (SELECT count(*) FROM top_matches) < @limit AND `+isElsewhere+`
 		) matches
-		WHERE CAST(@lat AS float8) IS NULL OR distance_m(lat, lng, @lat, @lng) > @radiusM
 		ORDER BY `+hitOrder+`
 		LIMIT @limit`, arguments).Scan(&hits).Error
 	if err != nil {
@@ -93,11 +98,14 @@ func (repository repository) listPrivateNames(ctx context.Context, userID uuid.U
 	return names, nil
 }
 
-func addSearchArguments(arguments map[string]any, terms searchTerms, center *geo.Point) {
-	arguments["text"], arguments["dishIDs"] = terms.text, pq.Array(terms.dishIDs)
-	arguments["radiusM"], arguments["limit"] = nearbyRadiusM, maxSectionSize
-	arguments["lat"], arguments["lng"] = nil, nil
+func toSearchArguments(terms searchTerms, center *geo.Point, radiusM float64) map[string]any {
+	arguments := map[string]any{
+		// text holds only letters and digits, so it needs no escaping for LIKE.
+		"text": terms.text, "pattern": "%" + terms.text + "%", "dishIDs": pq.Array(terms.dishIDs),
+		"lat": nil, "lng": nil, "radiusM": radiusM, "limit": maxSectionSize,
+	}
 	if center != nil {
 		arguments["lat"], arguments["lng"] = center.Lat, center.Lng
 	}
+	return arguments
 }
