@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { usePlatformServices } from '../contexts/PlatformServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
@@ -38,25 +38,28 @@ export function MapPreview({
   }
 
   return (
-    <Pressable aria-label={label} onPress={() => onPress()} style={styles.frame}>
-      <MapView
-        // initialRegion is read only on mount.
-        key={`${lat},${lng}`}
-        initialRegion={{ lat, lng, ...PREVIEW_ZOOM }}
-        isInteractive={false}
-        isDark={scheme === 'dark'}
-        markers={[
-          {
-            id: 'restaurant',
-            coordinates: { lat, lng },
-            content: <MapPin artwork={getFoodArtwork(category)} tier={tier} />,
-            contentKey: `${category}:${tier}`,
-            accessibilityLabel: label,
-          },
-        ]}
-        style={StyleSheet.absoluteFill}
-      />
-    </Pressable>
+    <View style={styles.frame}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <MapView
+          // initialRegion is read only on mount.
+          key={`${lat},${lng}`}
+          initialRegion={{ lat, lng, ...PREVIEW_ZOOM }}
+          isInteractive={false}
+          isDark={scheme === 'dark'}
+          markers={[
+            {
+              id: 'restaurant',
+              coordinates: { lat, lng },
+              content: <MapPin artwork={getFoodArtwork(category)} tier={tier} />,
+              contentKey: `${category}:${tier}`,
+              accessibilityLabel: label,
+            },
+          ]}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <Pressable aria-label={label} onPress={() => onPress()} style={StyleSheet.absoluteFill} />
+    </View>
   );
 }
 

@@ -26,7 +26,7 @@ export const restaurant = {
     postsWithCount: 'Posts ({{postCount}})',
     ownPosition: '#{{position}} of {{total}} in your ranking',
     editVisit: 'Edit your visit',
-    addNote: 'Add a note or a photo',
+    addNote: 'Add a note for next time',
     twins: 'Taste twins who ranked it',
     twinMatch: '{{percent}}% match · {{overlap}} shared',
     mapLabel: 'Open {{name}} in a map app',

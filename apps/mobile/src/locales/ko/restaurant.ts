@@ -28,7 +28,7 @@ export const restaurant: typeof english = {
     postsWithCount: '게시물 {{postCount}}',
     ownPosition: '내 랭킹 {{total}}곳 중 {{position}}위',
     editVisit: '내 기록 수정',
-    addNote: '메모나 사진을 남겨 보세요',
+    addNote: '다음 방문을 위해 메모를 남겨 보세요',
     twins: '여기 가본 입맛 쌍둥이',
     twinMatch: '{{percent}}% 일치 · {{overlap}}곳 겹침',
     mapLabel: '지도 앱에서 {{name}} 보기',

@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { ArtworkImage } from '../../components/ArtworkImage';
 import { CoverPhoto } from '../../components/CoverPhoto';
 import { GradientSurface } from '../../components/GradientSurface';
-import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useTheme } from '../../contexts/ThemeContext';
 import type { RestaurantSummary } from '../../services/apiTypes';
 import { getFoodArtwork } from '../../theme/foodArtwork';
 import { spacing } from '../../theme/layout';
@@ -24,7 +25,6 @@ interface DetailHeroProps {
 
 /** A backdrop behind the status bar and the header, which fades as the content scrolls over it. */
 export function DetailHero({ restaurant, scrollOffset }: DetailHeroProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const artwork = getFoodArtwork(restaurant.category);
   const height = insets.top + HEADER_HEIGHT + HERO_EXPOSED_HEIGHT + CARD_OVERLAP;
@@ -38,31 +38,38 @@ export function DetailHero({ restaurant, scrollOffset }: DetailHeroProps): React
       <GradientSurface tint={artwork.tint} style={styles.surface}>
         <ArtworkImage artwork={artwork} size={ARTWORK_SIZE} />
         <CoverPhoto photoUrl={restaurant.photoUrl} />
-        {restaurant.photoUrl ? (
-          <View style={[styles.statusBarScrim, { height: insets.top }]} />
-        ) : null}
+        {restaurant.photoUrl ? <StatusBarScrim height={insets.top * 2} /> : null}
       </GradientSurface>
     </Animated.View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) =>
-  StyleSheet.create({
-    hero: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-    surface: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'flex-end',
-      paddingBottom: CARD_OVERLAP + spacing.sm,
-      borderRadius: 0,
-    },
-    statusBarScrim: {
-      position: 'absolute',
-      top: 0,
-      left: 0,
-      right: 0,
-      opacity: 0.55,
-      backgroundColor: colors.background,
-    },
-  }),
-);
+/** Keeps the status bar legible over a photo. */
+function StatusBarScrim({ height }: { height: number }) {
+  const { background } = useTheme().colors;
+  const gradientId = useId();
+
+  return (
+    <Svg width="100%" height={height} style={styles.scrim}>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={background} stopOpacity={0.8} />
+          <Stop offset="1" stopColor={background} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  surface: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: CARD_OVERLAP + spacing.sm,
+    borderRadius: 0,
+  },
+  scrim: { position: 'absolute', top: 0, left: 0 },
+});

@@ -104,7 +104,7 @@ function CommunityStanding({ restaurant, detail }: SummaryCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  card: { gap: spacing.md, marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   titles: { gap: 2 },
   name: { fontSize: 22, lineHeight: 28 },
   progress: { gap: spacing.sm },

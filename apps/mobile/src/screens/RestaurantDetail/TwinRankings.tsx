@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
@@ -8,9 +8,14 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { TwinRanking } from '../../services/apiTypes';
 
+const COLLAPSED_ROW_COUNT = 3;
+
 export function TwinRankings({ rankings }: { rankings: TwinRanking[] }): ReactNode {
   const { t } = useTranslation(['restaurant', 'common']);
   const navigation = useRootNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleRankings = isExpanded ? rankings : rankings.slice(0, COLLAPSED_ROW_COUNT);
+  const expandAction = { label: t('common:actions.seeAll'), onPress: () => setIsExpanded(true) };
 
   if (rankings.length === 0) {
     return null;
@@ -18,9 +23,12 @@ export function TwinRankings({ rankings }: { rankings: TwinRanking[] }): ReactNo
 
   return (
     <>
-      <SectionHeader title={t('detail.twins')} />
+      <SectionHeader
+        title={t('detail.twins')}
+        action={visibleRankings.length < rankings.length ? expandAction : undefined}
+      />
       <DividedRows>
-        {rankings.map(({ user, score, overlap, position }) => (
+        {visibleRankings.map(({ user, score, overlap, position }) => (
           <RankRow
             key={user.id}
             leading={<Avatar user={user} size={36} />}

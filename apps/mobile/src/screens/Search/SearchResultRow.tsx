@@ -1,7 +1,7 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +15,8 @@ import { useLocalizedName } from '../../hooks/useLocalizedName';
 import type { SearchResult } from '../../services/apiTypes';
 import { computeDistanceMeters, formatDistance } from '../../utils/distance';
 import { joinMetadata } from '../../utils/joinMetadata';
+
+const NARROW_WINDOW_WIDTH = 350;
 
 interface SearchResultRowProps {
   result: SearchResult;
@@ -34,6 +36,7 @@ export function SearchResultRow({
   const { formatCategory, formatWalkingTime } = useFormatters();
   const localizeName = useLocalizedName();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { origin } = useLocation();
   const { name, category, photoUrl, neighbourhood, neighbourhoodRank } = restaurant;
   const scope = localizeName(neighbourhood.name);
@@ -48,7 +51,7 @@ export function SearchResultRow({
       return <StatusPill label={label} tone="primary" style={styles.pill} />;
     }
     const label = t('beenHereLabel', { name });
-    return isLargeText ? (
+    return isLargeText || isNarrow ? (
       <IconButton icon={faPlus} variant="round" label={label} onPress={onRegister} />
     ) : (
       <Button
