@@ -152,6 +152,7 @@ export const social = {
   },
   badges: {
     title: 'Badges',
+    userTitle: "{{nickname}}'s badges",
     seeAll: 'See all badges',
     earned: 'Earned',
     locked: 'In progress',

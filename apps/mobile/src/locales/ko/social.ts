@@ -153,6 +153,7 @@ export const social: typeof english = {
   },
   badges: {
     title: '배지',
+    userTitle: '{{nickname}} 님의 배지',
     seeAll: '배지 전체 보기',
     earned: '획득',
     locked: '도전 중',

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +14,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { useAuth } from '../../contexts/AuthContext';
 import { useProfile } from '../../hooks/useProfile';
 import type { RootScreenProps } from '../../navigation/types';
-import type { Badge } from '../../services/apiTypes';
+import type { Badge, Profile } from '../../services/apiTypes';
 import { spacing } from '../../theme/layout';
 import { EarnedBadgeTile } from './EarnedBadgeTile';
 import { LockedBadgeRow } from './LockedBadgeRow';
@@ -26,16 +27,31 @@ export function BadgesScreen({ route }: RootScreenProps<'Badges'>): ReactElement
   const { account } = useAuth();
   const userId = route.params?.userId ?? account?.id;
 
-  return (
+  return userId ? (
+    <UserBadges userId={userId} isOwn={userId === account?.id} />
+  ) : (
     <Screen header={<StackHeader title={t('badges.title')} />}>
-      {userId ? <BadgeList userId={userId} /> : <GuestState feature="profile" />}
+      <GuestState feature="profile" />
     </Screen>
   );
 }
 
-function BadgeList({ userId }: { userId: string }) {
+function UserBadges({ userId, isOwn }: { userId: string; isOwn: boolean }) {
   const { t } = useTranslation('social');
-  const { data: profile, error, isFetching, refetch } = useProfile(userId);
+  const query = useProfile(userId);
+  const nickname = query.data?.user.nickname;
+  const title = isOwn || !nickname ? t('badges.title') : t('badges.userTitle', { nickname });
+
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      <BadgeList query={query} />
+    </Screen>
+  );
+}
+
+function BadgeList({ query }: { query: UseQueryResult<Profile> }) {
+  const { t } = useTranslation('social');
+  const { data: profile, error, isFetching, refetch } = query;
 
   if (!profile) {
     return error ? (
