@@ -55,7 +55,13 @@ export function ImportGuide({ source }: { source: ImportSource }): ReactElement 
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  panels: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
+  panels: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.lg,
+  },
   step: { flexDirection: 'row', gap: 10 },
   stepText: { flex: 1 },
 });

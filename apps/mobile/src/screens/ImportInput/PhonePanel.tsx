@@ -33,7 +33,7 @@ export function PanelContent({ children }: PropsWithChildren): ReactElement {
 
 export function PanelLabel({ text, color }: { text: string; color?: ColorName }): ReactElement {
   return (
-    <Text color={color} allowFontScaling={false} numberOfLines={2} style={useStyles().label}>
+    <Text color={color} allowFontScaling={false} style={useStyles().label}>
       {text}
     </Text>
   );

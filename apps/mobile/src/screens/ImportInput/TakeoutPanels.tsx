@@ -1,6 +1,5 @@
 import { faSquare } from '@fortawesome/free-regular-svg-icons/faSquare';
 import { faCircleDot } from '@fortawesome/free-regular-svg-icons/faCircleDot';
-import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { faSquareCheck } from '@fortawesome/free-solid-svg-icons/faSquareCheck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +51,7 @@ export function TakeoutPanels(): ReactElement {
             <ArtworkImage artwork={illustrations.file} size={44} />
             <PanelLabel text={t('guide.google.fileName')} />
           </View>
-          <PanelButton icon={faDownload} text={t('guide.google.download')} />
+          <PanelButton text={t('guide.google.download')} />
         </PanelContent>
       </PhonePanel>
     </>

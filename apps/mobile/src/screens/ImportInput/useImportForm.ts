@@ -30,7 +30,7 @@ interface ImportForm {
   cancelUpload: () => void;
 }
 
-/** Holds all three inputs, so that neither an error nor a change of `inputKind` loses one. */
+/** Holds the link and the names, so that neither an error nor a change of `inputKind` loses them. */
 export function useImportForm(
   source: ImportSource,
   inputKind: InputKind,
@@ -60,7 +60,11 @@ export function useImportForm(
     createImport.mutate(
       { source, input, signal, onProgress: setUploadProgress },
       {
-        onSuccess: ({ id }) => onCreated(id),
+        onSuccess: ({ id }) => {
+          // The file is kept only to retry its upload. A failed job needs a different file.
+          setFile(null);
+          onCreated(id);
+        },
         onError: (error) => {
           if (!signal.aborted) {
             showError(getErrorMessage(error));

@@ -28,6 +28,7 @@ import { useItemSubtitle } from './useItemSubtitle';
 
 const TILE_SIZE = 44;
 const CHECKBOX_COLUMN_WIDTH = 36;
+const MAX_NAME_LINE_COUNT = 4;
 
 const STATUS_TONES: Record<ImportItem['matchStatus'] | 'confirmed', StatusTone> = {
   matched: 'success',
@@ -58,7 +59,6 @@ function ReviewRowContent({
   const isLocked = isResolved(item);
   const status = isLocked ? 'confirmed' : item.matchStatus;
   const canUndoMatch = !isLocked && item.matchId !== undefined && restaurant?.name !== item.name;
-  const maxLineCount = isLargeText ? undefined : 2;
 
   const decide = (action: ImportDecision['action'], restaurantId?: string) =>
     onEdit({ type: 'decisions', decisions: [{ index: item.index, action, restaurantId }] });
@@ -78,7 +78,11 @@ function ReviewRowContent({
           <ArtworkTile artwork={getItemArtwork(item, restaurant)} size={TILE_SIZE} />
           <View style={styles.texts}>
             <View style={isLargeText ? styles.stackedTitle : styles.title}>
-              <Text variant="row" numberOfLines={maxLineCount} style={styles.name}>
+              <Text
+                variant="row"
+                numberOfLines={isLargeText ? undefined : MAX_NAME_LINE_COUNT}
+                style={styles.name}
+              >
                 {item.name}
               </Text>
               <StatusPill tone={STATUS_TONES[status]} label={t(`item.status.${status}`)} />
@@ -86,7 +90,6 @@ function ReviewRowContent({
             <Text
               variant="caption"
               color="secondaryText"
-              numberOfLines={maxLineCount}
               style={canUndoMatch && styles.subtitleBesideUndo}
             >
               {subtitle}
