@@ -148,10 +148,10 @@ INSERT INTO dishes (id, name_ko, name_en, category, aliases) VALUES
     ('bungeoppang', '붕어빵', 'Bungeoppang', 'other', '{잉어빵,boongeobbang}');
 
 INSERT INTO dish_rules (weather_condition, dish_id, time_bands, applies_overnight) VALUES
-    ('rain', 'jeon', '{lunch,afternoon,dinner,late}', false),
-    ('rain', 'pajeon', '{lunch,afternoon,dinner,late}', false),
-    ('rain', 'kimchijeon', '{lunch,afternoon,dinner,late}', false),
-    ('rain', 'bindaetteok', '{lunch,afternoon,dinner,late}', false),
+    ('rain', 'jeon', '{afternoon,dinner,late}', false),
+    ('rain', 'pajeon', '{afternoon,dinner,late}', false),
+    ('rain', 'kimchijeon', '{afternoon,dinner,late}', false),
+    ('rain', 'bindaetteok', '{afternoon,dinner,late}', false),
     ('rain', 'makgeolli', '{dinner,late}', false),
     ('rain', 'kalguksu', '{lunch,afternoon,dinner,late}', false),
     ('rain', 'sujebi', '{lunch,afternoon,dinner}', false),

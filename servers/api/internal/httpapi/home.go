@@ -14,7 +14,7 @@ import (
 
 const (
 	defaultRangeM           openapi.RangeM = 800
-	defaultUTCOffsetMinutes                = 540
+	defaultUTCOffsetMinutes int            = 540
 )
 
 func (h handlers) GetHome(ctx context.Context, request openapi.GetHomeRequestObject) (openapi.GetHomeResponseObject, error) {

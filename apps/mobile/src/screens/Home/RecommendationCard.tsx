@@ -20,7 +20,8 @@ import { joinMetadata } from '../../utils/joinMetadata';
 import type { CardContent } from './cardContent';
 import { getReasonIcon } from './reasonIcons';
 
-export const CARD_MIN_WIDTH = 160;
+/** Fixed, so that part of the third card shows that the strip scrolls. */
+export const CARD_WIDTH = 160;
 export const CARD_MIN_HEIGHT = 184;
 
 interface RecommendationCardProps {
@@ -78,7 +79,7 @@ export function RecommendationCard({
 }
 
 const styles = StyleSheet.create({
-  card: { minWidth: CARD_MIN_WIDTH, maxWidth: 208 },
+  card: { width: CARD_WIDTH },
   wideCard: { width: 248 },
   content: {
     flexGrow: 1,
