@@ -1,7 +1,6 @@
 import Supercluster from 'supercluster';
 import type { Coordinates } from '../../platform/types';
 import type { MapPin } from '../../services/apiTypes';
-import type { MapTier } from '../../theme/colors';
 import { TILE_SIZE, type BoundingBox } from './mapRegion';
 
 const CLUSTER_RADIUS_POINTS = 52;
@@ -14,13 +13,6 @@ export interface PinCluster {
   id: number;
   coordinates: Coordinates;
   pinCount: number;
-}
-
-export function getTier(neighbourhoodRank: number): MapTier {
-  if (neighbourhoodRank <= 3) {
-    return 'top3';
-  }
-  return neighbourhoodRank <= 10 ? 'top10' : 'other';
 }
 
 export function createClusterIndex(pins: readonly MapPin[]): ClusterIndex {

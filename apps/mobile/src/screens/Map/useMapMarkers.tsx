@@ -7,10 +7,10 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { MapMarker, MapRegion } from '../../platform/types';
 import type { MapPin } from '../../services/apiTypes';
 import { categoryArtwork } from '../../theme/foodArtwork';
+import { getMapTier } from '../../utils/mapTier';
 import { computeBoundingBox, computeZoom, createRegionAtZoom } from './mapRegion';
 import {
   createClusterIndex,
-  getTier,
   listClusterPins,
   queryClusterIndex,
   type PinCluster,
@@ -74,7 +74,7 @@ export function useMapMarkers({
   }
 
   function createPinMarker(pin: MapPin): MapMarker {
-    const tier = getTier(pin.neighbourhoodRank);
+    const tier = getMapTier(pin.neighbourhoodRank);
     const isSelected = pin.id === selectedPin?.id;
     const artwork = categoryArtwork[pin.category];
     return {
