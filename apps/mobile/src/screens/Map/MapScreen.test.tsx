@@ -43,6 +43,14 @@ it('splits a cluster by zooming in', async () => {
   expect(screen.getByLabelText(/^East,/)).toBeOnTheScreen();
 });
 
+it('draws a small cluster as one pin with the number of the others', async () => {
+  servePins(['First', 'Second', 'Third'].map((name) => createMapPin({ name, lat, lng })));
+
+  await openMap();
+
+  expect(await screen.findByLabelText('3 places, zoom in')).toHaveTextContent('+2');
+});
+
 it('offers Retry when the pins fail to load', async () => {
   mockServer.onGet('/map').networkError();
   await openMap();

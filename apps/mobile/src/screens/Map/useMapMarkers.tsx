@@ -15,10 +15,13 @@ import {
   queryClusterIndex,
   type PinCluster,
 } from './pinClusters';
+import { StackedPin } from './StackedPin';
 import { usePinLabels } from './usePinLabels';
 
 /** The highest zoom that both Apple Maps and Google Maps reach everywhere. */
 const MAX_MAP_ZOOM = 19;
+/** Up to this size a cluster shows its best pin, so that a few neighbours do not hide it. */
+const MAX_STACKED_PIN_COUNT = 6;
 const Z_INDEXES = { other: 1, top10: 2, cluster: 3, top3: 4, selected: 5 };
 
 interface MapMarkersOptions {
@@ -60,15 +63,23 @@ export function useMapMarkers({
   }
 
   function createClusterMarker(cluster: PinCluster): MapMarker {
-    const { lat, lng } = cluster.coordinates;
+    const {
+      coordinates: { lat, lng },
+      pinCount,
+    } = cluster;
+    const bestPin = pinCount <= MAX_STACKED_PIN_COUNT ? listClusterPins(index, cluster)[0] : null;
     return {
       // Unlike `cluster.id`, the position survives a refetch, which avoids a remount.
       id: `cluster:${lat.toFixed(6)},${lng.toFixed(6)}`,
       coordinates: cluster.coordinates,
-      content: <ClusterPin count={cluster.pinCount} />,
-      contentKey: `${scheme}:${cluster.pinCount}`,
-      accessibilityLabel: t('cluster', { count: cluster.pinCount }),
-      zIndex: Z_INDEXES.cluster,
+      content: bestPin ? (
+        <StackedPin bestPin={bestPin} pinCount={pinCount} />
+      ) : (
+        <ClusterPin count={pinCount} />
+      ),
+      contentKey: `${scheme}:${pinCount}:${bestPin?.id}:${bestPin?.neighbourhoodRank}`,
+      accessibilityLabel: t('cluster', { count: pinCount }),
+      zIndex: Z_INDEXES[bestPin ? getMapTier(bestPin.neighbourhoodRank) : 'cluster'],
       onPress: () => expandCluster(cluster),
     };
   }
