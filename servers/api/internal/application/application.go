@@ -91,7 +91,7 @@ func newServices(dependencies Dependencies) httpapi.Services {
 	services.Similarity = similarity.NewService(similarity.Dependencies{DB: db, Clock: serverClock, Logger: logger, Catalog: restaurantCatalog})
 	services.Feed = feed.NewService(feed.Dependencies{DB: db, Clock: serverClock, Catalog: restaurantCatalog})
 	services.Profiles = profile.NewService(profile.Dependencies{
-		DB: db, Clock: serverClock, Catalog: restaurantCatalog, Badges: badges, Similarity: services.Similarity,
+		DB: db, Clock: serverClock, Catalog: restaurantCatalog, Badges: badges,
 	})
 	services.Restaurants = restaurant.NewService(restaurant.Dependencies{
 		DB: db, Clock: serverClock, Catalog: restaurantCatalog, Neighbourhoods: services.Neighbourhoods,

@@ -10,7 +10,6 @@ import (
 	"matjjang.app/api/internal/catalog"
 	"matjjang.app/api/internal/clock"
 	"matjjang.app/api/internal/database"
-	"matjjang.app/api/internal/similarity"
 	"matjjang.app/api/internal/user"
 )
 
@@ -18,11 +17,10 @@ const topRestaurantCount = 10
 
 // Dependencies are the collaborators of Service.
 type Dependencies struct {
-	DB         *database.DB
-	Clock      clock.Clock
-	Catalog    *catalog.Repository
-	Badges     *badge.Service
-	Similarity *similarity.Service
+	DB      *database.DB
+	Clock   clock.Clock
+	Catalog *catalog.Repository
+	Badges  *badge.Service
 }
 
 // Service reads profiles, and changes follows and blocks.
