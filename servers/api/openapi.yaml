@@ -2,7 +2,7 @@ openapi: 3.0.3
 
 info:
   title: Matjjang API
-  version: 0.1.0
+  version: 1.0.0
   description: The server enforces `security`, `x-required-role` and every schema in this file. An
     operation needs a bearer token unless it says otherwise.
 

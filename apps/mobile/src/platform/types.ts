@@ -72,7 +72,7 @@ export interface LocationService {
 
 export interface PickedFile {
   /** Pass unchanged: `formData.append('file', pickedFile.formDataValue)`. */
-  formDataValue: Blob | { uri: string; name: string; type: string };
+  formDataValue: Parameters<FormData['append']>[1];
   /** Usable as an `Image` source. */
   uri: string;
   name: string;
