@@ -81,19 +81,26 @@ it('keeps the session when the refresh fails for network reasons', async () => {
   expect(getSession()).not.toBeNull();
 });
 
-it.each([429, 500])('keeps the session and reports a 5xx when the refresh returns %i', async (status) => {
-  mockServer.onPost('/auth/refresh').reply(status);
+it.each([429, 500])(
+  'keeps the session and reports a 5xx when the refresh returns %i',
+  async (status) => {
+    mockServer.onPost('/auth/refresh').reply(status);
 
-  const error = await api.get('/visits').catch((reason) => reason);
+    const error = await api.get('/visits').catch((reason) => reason);
 
-  expect(error.status).toBeGreaterThanOrEqual(500);
-  expect(getSession()).not.toBeNull();
-});
+    expect(error.status).toBeGreaterThanOrEqual(500);
+    expect(getSession()).not.toBeNull();
+  },
+);
 
 it('does not retry as another user who signs in during the refresh', async () => {
   const refreshResponse = createDeferred<[number, unknown]>();
   mockServer.onPost('/auth/refresh').reply(() => refreshResponse.promise);
-  const otherSession = { accessToken: 'a', refreshToken: 'r', account: createAccount({ id: 'other' }) };
+  const otherSession = {
+    accessToken: 'a',
+    refreshToken: 'r',
+    account: createAccount({ id: 'other' }),
+  };
 
   const request = api.get('/visits');
   await waitFor(() => expect(countRefreshes()).toBe(1));

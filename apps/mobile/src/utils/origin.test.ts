@@ -21,7 +21,11 @@ const DEFAULT_INPUTS: OriginInputs = {
 };
 
 it.each<[string, Partial<OriginInputs>, string]>([
-  ['a picked neighbourhood', { pickedNeighbourhood: NEIGHBOURHOOD, coordinates: CURRENT }, 'neighbourhood'],
+  [
+    'a picked neighbourhood',
+    { pickedNeighbourhood: NEIGHBOURHOOD, coordinates: CURRENT },
+    'neighbourhood',
+  ],
   ['a fix', { coordinates: CURRENT }, 'device'],
   ['a failed fix', { hasFixFailed: true }, 'lastKnown'],
   ['no fix yet while offline', { isOffline: true }, 'lastKnown'],
