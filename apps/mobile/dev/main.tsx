@@ -12,4 +12,13 @@ const rootElement = document.getElementById('root');
 if (rootElement === null) {
   throw new Error('index.html has no element with id "root"');
 }
-createRoot(rootElement).render(<App platformServices={previewPlatformServices} />);
+const root = createRoot(rootElement);
+
+function renderApp(): void {
+  const languageTags = [...navigator.languages];
+  const locale = { getLanguageTags: () => languageTags };
+  root.render(<App platformServices={{ ...previewPlatformServices, locale }} />);
+}
+
+renderApp();
+window.addEventListener('languagechange', renderApp);

@@ -8,7 +8,7 @@ import { showSystemNotice } from './showSystemNotice';
 /** `?map=unavailable` previews an Android build that has no Google Maps key. */
 const isMapAvailable = new URLSearchParams(window.location.search).get('map') !== 'unavailable';
 
-export const previewPlatformServices: PlatformServices = {
+export const previewPlatformServices: Omit<PlatformServices, 'locale'> = {
   appVersion: version,
   clipboard: {
     getText: () => navigator.clipboard.readText(),
@@ -26,7 +26,6 @@ export const previewPlatformServices: PlatformServices = {
       return file ? { status: 'picked', file } : { status: 'cancelled' };
     },
   },
-  locale: { getLanguageTags: () => [...navigator.languages] },
   location: fakeLocationService,
   map: { isAvailable: isMapAvailable, MapView: FakeMapView },
   share: { shareText: async (message) => showSystemNotice('Share sheet', message) },
