@@ -14,7 +14,7 @@ import (
 	"matjjang.app/api/internal/user"
 )
 
-const usage = "usage: server serve | migrate | grant-moderator EMAIL"
+const usage = "usage: server serve | migrate | run-jobs | grant-moderator EMAIL"
 
 func main() {
 	if err := runCommand(os.Args[1:]); err != nil {
@@ -32,6 +32,8 @@ func runCommand(arguments []string) error {
 		return runServer(ctx)
 	case len(arguments) == 1 && arguments[0] == "migrate":
 		return runWithDatabase(func(db *database.DB) error { return db.Migrate(ctx) })
+	case len(arguments) == 1 && arguments[0] == "run-jobs":
+		return runScheduledJobs(ctx)
 	case len(arguments) == 2 && arguments[0] == "grant-moderator":
 		return runWithDatabase(func(db *database.DB) error {
 			return user.NewService(user.Dependencies{DB: db}).GrantModerator(ctx, arguments[1])

@@ -5,25 +5,11 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
-	"net/http"
 	"os"
-	"time"
-
-	"github.com/gin-gonic/gin"
+	"strconv"
 
 	"matjjang.app/api/internal/application"
-	"matjjang.app/api/internal/auth"
-	"matjjang.app/api/internal/clock"
 	"matjjang.app/api/internal/config"
-	"matjjang.app/api/internal/database"
-	"matjjang.app/api/internal/weather"
-)
-
-const (
-	// maxCodesPerAddress allows for the many phones behind one carrier's address.
-	maxCodesPerAddress = 60
-	// smtpTimeout is shorter than the app's 10 s request timeout, so that the app can report the cause.
-	smtpTimeout = 8 * time.Second
 )
 
 func runServer(ctx context.Context) error {
@@ -31,50 +17,28 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	gin.SetMode(gin.ReleaseMode)
-	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
-
-	mailer, err := auth.NewSMTPMailer(auth.SMTPSettings{
-		Host: settings.SMTPHost, Port: int(settings.SMTPPort), Username: settings.SMTPUsername, Password: settings.SMTPPassword,
-		From: settings.SMTPFrom, Timeout: smtpTimeout,
-	})
-	if err != nil {
-		return fmt.Errorf("SMTP_HOST and SMTP_PORT: %w", err)
-	}
-	weatherSource, err := weather.NewSource(settings.WeatherURL)
-	if err != nil {
-		return fmt.Errorf("WEATHER_URL: %w", err)
-	}
-	if err := os.MkdirAll(settings.MediaDirectory, 0o750); err != nil {
-		return fmt.Errorf("MEDIA_DIRECTORY: %w", err)
-	}
-
-	return runWithDatabase(func(db *database.DB) error {
-		if err := db.Migrate(ctx); err != nil {
-			return err
-		}
-		app, err := application.New(application.Dependencies{
-			DB:                 db,
-			Clock:              clock.System{},
-			Logger:             logger,
-			Mailer:             mailer,
-			CodeStore:          auth.NewPostgresCodeStore(db),
-			WeatherSource:      weatherSource,
-			ImportHTTPClient:   &http.Client{},
-			JWTSecret:          []byte(settings.JWTSecret),
-			MaxCodesPerAddress: maxCodesPerAddress,
-			MediaDirectory:     settings.MediaDirectory,
-			TrustedProxies:     settings.TrustedProxies,
-			WeatherAttribution: settings.WeatherAttribution,
-		})
+	logger := newLogger()
+	return runWithApplication(ctx, settings, logger, func(app *application.Application) error {
+		address := net.JoinHostPort(settings.ListenHost, strconv.Itoa(int(settings.Port)))
+		listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 		if err != nil {
-			return err
-		}
-		listener, err := new(net.ListenConfig).Listen(ctx, "tcp", fmt.Sprintf(":%d", settings.Port))
-		if err != nil {
-			return fmt.Errorf("PORT: %w", err)
+			return fmt.Errorf("LISTEN_HOST and PORT: %w", err)
 		}
 		logger.Info("server started", "address", listener.Addr().String())
 		return app.Serve(ctx, listener)
 	})
+}
+
+func runScheduledJobs(ctx context.Context) error {
+	settings, err := config.LoadServer()
+	if err != nil {
+		return err
+	}
+	return runWithApplication(ctx, settings, newLogger(), func(app *application.Application) error {
+		return app.Scheduler.RunDueJobs(ctx)
+	})
+}
+
+func newLogger() *slog.Logger {
+	return slog.New(slog.NewJSONHandler(os.Stdout, nil))
 }

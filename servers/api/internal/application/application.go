@@ -49,6 +49,7 @@ type Application struct {
 	Services  httpapi.Services
 	Handler   http.Handler
 	Scheduler scheduler.Scheduler
+	logger    *slog.Logger
 }
 
 // New assembles an Application. It starts nothing.
@@ -71,6 +72,7 @@ func New(dependencies Dependencies) (*Application, error) {
 		Services:  services,
 		Handler:   handler,
 		Scheduler: scheduler.Scheduler{DB: dependencies.DB, Clock: dependencies.Clock, Logger: dependencies.Logger, Jobs: nightlyJobs},
+		logger:    dependencies.Logger,
 	}, nil
 }
 

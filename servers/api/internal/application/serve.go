@@ -3,6 +3,7 @@ package application
 import (
 	"context"
 	"errors"
+	"log/slog"
 	"net"
 	"net/http"
 	"time"
@@ -22,6 +23,7 @@ func (application *Application) Serve(ctx context.Context, listener net.Listener
 		WriteTimeout:      6 * time.Minute,
 		IdleTimeout:       2 * time.Minute,
 		MaxHeaderBytes:    16 << 10,
+		ErrorLog:          slog.NewLogLogger(application.logger.Handler(), slog.LevelError),
 	}
 
 	group, ctx := errgroup.WithContext(ctx)
@@ -33,9 +35,7 @@ func (application *Application) Serve(ctx context.Context, listener net.Listener
 	})
 	group.Go(func() error {
 		<-ctx.Done()
-		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
-		defer cancel()
-		return server.Shutdown(shutdownCtx)
+		return application.shutDown(server)
 	})
 	group.Go(func() error { return application.Scheduler.Run(ctx) })
 	for _, runWorker := range []func(context.Context){application.Services.Imports.RunWorker, application.Services.Similarity.RunWorker} {
@@ -45,4 +45,17 @@ func (application *Application) Serve(ctx context.Context, listener net.Listener
 		})
 	}
 	return group.Wait()
+}
+
+// shutDown treats a request that outlasts shutdownTimeout as no failure, since any slow upload does.
+func (application *Application) shutDown(server *http.Server) error {
+	application.logger.Info("server stopping")
+	ctx, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
+	defer cancel()
+	err := server.Shutdown(ctx)
+	if errors.Is(err, context.DeadlineExceeded) {
+		application.logger.Warn("closing requests that outlasted the shutdown timeout")
+		return server.Close()
+	}
+	return err
 }

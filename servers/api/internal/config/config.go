@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/mail"
+	"reflect"
 	"slices"
 
 	"github.com/caarlos0/env/v11"
@@ -13,6 +14,8 @@ import (
 const (
 	minSecretLength        = 32
 	minSecretDistinctCount = 10
+	// minConnectionCount allows for a scheduled job, which holds one connection for its lock while it works on another.
+	minConnectionCount = 4
 )
 
 // Database holds the settings that every subcommand needs.
@@ -21,9 +24,10 @@ type Database struct {
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 }
 
-// Server holds the settings of the serve subcommand.
+// Server holds the settings of the serve and run-jobs subcommands.
 type Server struct {
-	Database           Database
+	Database
+	ListenHost         string   `env:"LISTEN_HOST"`
 	Port               uint16   `env:"PORT" envDefault:"4000"`
 	JWTSecret          string   `env:"JWT_SECRET,notEmpty"`
 	SMTPHost           string   `env:"SMTP_HOST,notEmpty"`
@@ -39,16 +43,26 @@ type Server struct {
 
 // LoadDatabase reads the database settings.
 func LoadDatabase() (Database, error) {
-	return env.ParseAs[Database]()
+	return parseEnvironment[Database]()
 }
 
 // LoadServer reads the server settings. Its error names each missing or weak variable.
 func LoadServer() (Server, error) {
-	settings, err := env.ParseAs[Server]()
+	settings, err := parseEnvironment[Server]()
 	if err != nil {
 		return Server{}, err
 	}
 	return settings, settings.validate()
+}
+
+// parseEnvironment names the variable of a malformed value, where env's own error names the struct field.
+func parseEnvironment[Settings any]() (Settings, error) {
+	settings, err := env.ParseAs[Settings]()
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[Settings]().FieldByName(parseError.Name)
+		return settings, fmt.Errorf("%s: %w", field.Tag.Get("env"), parseError.Err)
+	}
+	return settings, err
 }
 
 func (settings Server) validate() error {
@@ -63,9 +77,8 @@ func (settings Server) validate() error {
 	if (settings.SMTPUsername == "") != (settings.SMTPPassword == "") {
 		problems = append(problems, errors.New("SMTP_USERNAME and SMTP_PASSWORD must be set together"))
 	}
-	// A scheduled job holds one connection for its lock while it works on another.
-	if settings.Database.MaxConnections < 4 {
-		problems = append(problems, errors.New("DATABASE_MAX_CONNECTIONS must be at least 4"))
+	if settings.MaxConnections < minConnectionCount {
+		problems = append(problems, fmt.Errorf("DATABASE_MAX_CONNECTIONS must be at least %d", minConnectionCount))
 	}
 	return errors.Join(problems...)
 }

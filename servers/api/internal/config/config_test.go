@@ -41,6 +41,16 @@ func TestLoadServer_NamesMissingVariable(t *testing.T) {
 	}
 }
 
+func TestLoadServer_NamesMalformedVariable(t *testing.T) {
+	for _, name := range []string{"PORT", "SMTP_PORT", "DATABASE_MAX_CONNECTIONS"} {
+		t.Run(name, func(t *testing.T) {
+			_, err := loadWithVariable(t, name, "many")
+
+			assert.ErrorContains(t, err, name)
+		})
+	}
+}
+
 func TestLoadServer_RejectsWeakSecret(t *testing.T) {
 	for _, secret := range []string{"0123456789abcdef", strings.Repeat("secret", 10)} {
 		_, err := loadWithVariable(t, "JWT_SECRET", secret)

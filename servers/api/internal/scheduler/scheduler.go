@@ -3,8 +3,10 @@ package scheduler
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
+	"runtime/debug"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -36,9 +38,9 @@ type Scheduler struct {
 
 // Run blocks until ctx is cancelled and the running job has returned.
 func (scheduler Scheduler) Run(ctx context.Context) error {
-	panicLogger := cron.PrintfLogger(slog.NewLogLogger(scheduler.Logger.Handler(), slog.LevelError))
-	runner := cron.New(cron.WithChain(cron.Recover(panicLogger)))
-	if _, err := runner.AddFunc(nightlySchedule, func() { scheduler.RunDueJobs(ctx) }); err != nil {
+	runner := cron.New()
+	// RunDueJobs has logged each failure, and the next run retries it.
+	if _, err := runner.AddFunc(nightlySchedule, func() { _ = scheduler.RunDueJobs(ctx) }); err != nil {
 		return fmt.Errorf("parse schedule %q: %w", nightlySchedule, err)
 	}
 	runner.Start()
@@ -47,13 +49,20 @@ func (scheduler Scheduler) Run(ctx context.Context) error {
 	return nil
 }
 
-// RunDueJobs runs every job that is not running elsewhere and has not completed tonight. It logs failures.
-func (scheduler Scheduler) RunDueJobs(ctx context.Context) {
+// RunDueJobs runs every job that is not running elsewhere and has not completed within minJobInterval.
+// A failure or panic is logged and returned, and does not stop the later jobs.
+func (scheduler Scheduler) RunDueJobs(ctx context.Context) error {
+	var failures []error
 	for _, job := range scheduler.Jobs {
+		if ctx.Err() != nil {
+			return ctx.Err()
+		}
 		if err := scheduler.runIfDue(ctx, job); err != nil {
 			scheduler.Logger.Error("scheduled job failed", "job", job.Name, "error", err)
+			failures = append(failures, fmt.Errorf("run job %s: %w", job.Name, err))
 		}
 	}
+	return errors.Join(failures...)
 }
 
 func (scheduler Scheduler) runIfDue(ctx context.Context, job Job) error {
@@ -69,10 +78,19 @@ func (scheduler Scheduler) runIfDue(ctx context.Context, job Job) error {
 			return err
 		}
 		startTime := time.Now()
-		if err := job.Run(ctx); err != nil {
+		if err := runWithRecovery(ctx, job); err != nil {
 			return err
 		}
 		scheduler.Logger.Info("scheduled job completed", "job", job.Name, "durationMs", time.Since(startTime).Milliseconds())
 		return jobs.recordCompletion(lockCtx, job.Name, scheduler.Clock.Now())
 	})
+}
+
+func runWithRecovery(ctx context.Context, job Job) (err error) {
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			err = fmt.Errorf("panic: %v\n%s", recovered, debug.Stack())
+		}
+	}()
+	return job.Run(ctx)
 }

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"matjjang.app/api/internal/scheduler"
 	"matjjang.app/api/test/fakes"
@@ -27,7 +28,7 @@ func TestRunDueJobs_RunsOncePerNight(t *testing.T) {
 
 	for _, interval := range []time.Duration{0, time.Hour, time.Hour, 22 * time.Hour} {
 		clock.Advance(interval)
-		replica.RunDueJobs(t.Context())
+		require.NoError(t, replica.RunDueJobs(t.Context()))
 	}
 
 	assert.Equal(t, 2, runCount)
@@ -39,12 +40,11 @@ func TestRunDueJobs_SkipsJobRunningOnAnotherReplica(t *testing.T) {
 	var secondReplica scheduler.Scheduler
 	firstReplica, _ := newScheduler(t, func(ctx context.Context) error {
 		runCount++
-		secondReplica.RunDueJobs(ctx)
-		return nil
+		return secondReplica.RunDueJobs(ctx)
 	})
 	secondReplica = firstReplica
 
-	firstReplica.RunDueJobs(t.Context())
+	require.NoError(t, firstReplica.RunDueJobs(t.Context()))
 
 	assert.Equal(t, 1, runCount)
 }
@@ -54,8 +54,20 @@ func TestRunDueJobs_RetriesFailedJob(t *testing.T) {
 	runCount := 0
 	replica, _ := newScheduler(t, func(context.Context) error { runCount++; return errors.New("failure") })
 
-	replica.RunDueJobs(t.Context())
-	replica.RunDueJobs(t.Context())
+	require.Error(t, replica.RunDueJobs(t.Context()))
+	require.Error(t, replica.RunDueJobs(t.Context()))
 
 	assert.Equal(t, 2, runCount)
+}
+
+func TestRunDueJobs_RunsLaterJobAfterPanic(t *testing.T) {
+	t.Parallel()
+	runCount := 0
+	replica, _ := newScheduler(t, func(context.Context) error { panic("failure") })
+	replica.Jobs = append(replica.Jobs, scheduler.Job{Name: "later", Run: func(context.Context) error { runCount++; return nil }})
+
+	err := replica.RunDueJobs(t.Context())
+
+	assert.ErrorContains(t, err, "panic: failure")
+	assert.Equal(t, 1, runCount)
 }

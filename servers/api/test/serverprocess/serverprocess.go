@@ -41,6 +41,24 @@ type Settings struct {
 	Log         io.Writer
 }
 
+// NewCommand returns a subcommand of the binary, not yet started, with these settings in its environment.
+func (settings Settings) NewCommand(ctx context.Context, arguments ...string) *exec.Cmd {
+	command := exec.CommandContext(ctx, settings.BinaryPath, arguments...)
+	command.Stdout, command.Stderr = settings.Log, settings.Log
+	command.Env = append(os.Environ(),
+		"DATABASE_URL="+settings.DatabaseURL,
+		"MEDIA_DIRECTORY="+settings.MediaDirectory,
+		"LISTEN_HOST=127.0.0.1",
+		"JWT_SECRET="+JWTSecret,
+		"SMTP_HOST=127.0.0.1",
+		"SMTP_PORT="+strconv.Itoa(settings.SMTPPort),
+		"SMTP_FROM=hello@example.com",
+		"SMTP_USERNAME=", "SMTP_PASSWORD=", "WEATHER_URL=",
+	)
+	command.Env = append(command.Env, settings.Environment...)
+	return command
+}
+
 // Process is a running server.
 type Process struct {
 	BaseURL string
@@ -53,19 +71,8 @@ func Start(ctx context.Context, settings Settings) (*Process, error) {
 	if err != nil {
 		return nil, err
 	}
-	command := exec.CommandContext(ctx, settings.BinaryPath, "serve")
-	command.Stdout, command.Stderr = settings.Log, settings.Log
-	command.Env = append(os.Environ(),
-		"DATABASE_URL="+settings.DatabaseURL,
-		"MEDIA_DIRECTORY="+settings.MediaDirectory,
-		"PORT="+strconv.Itoa(port),
-		"JWT_SECRET="+JWTSecret,
-		"SMTP_HOST=127.0.0.1",
-		"SMTP_PORT="+strconv.Itoa(settings.SMTPPort),
-		"SMTP_FROM=hello@example.com",
-		"SMTP_USERNAME=", "SMTP_PASSWORD=", "WEATHER_URL=",
-	)
-	command.Env = append(command.Env, settings.Environment...)
+	command := settings.NewCommand(ctx, "serve")
+	command.Env = append(command.Env, "PORT="+strconv.Itoa(port))
 	if err := command.Start(); err != nil {
 		return nil, fmt.Errorf("start server: %w", err)
 	}
@@ -103,9 +110,19 @@ func (process *Process) GetID() int {
 	return process.command.Process.Pid
 }
 
-// Stop sends signal and waits for the exit. It returns an error unless the exit status is 0.
+// SendSignal returns without waiting for the exit.
+func (process *Process) SendSignal(signal os.Signal) error {
+	return process.command.Process.Signal(signal)
+}
+
+// WaitForExit returns an error unless the exit status is 0.
+func (process *Process) WaitForExit() error {
+	return process.command.Wait()
+}
+
+// Stop is SendSignal followed by WaitForExit.
 func (process *Process) Stop(signal os.Signal) error {
-	return errors.Join(process.command.Process.Signal(signal), process.command.Wait())
+	return errors.Join(process.SendSignal(signal), process.WaitForExit())
 }
 
 func findFreePort(ctx context.Context) (int, error) {
