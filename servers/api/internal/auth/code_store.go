@@ -31,7 +31,7 @@ type CodeStore interface {
 	CountByAddress(ctx context.Context, clientAddress string, after time.Time) (int, error)
 	// RecordAttempt counts an attempt, and marks the code used if it was correct.
 	RecordAttempt(ctx context.Context, codeID uuid.UUID, isCorrect bool) error
-	Delete(ctx context.Context, codeID uuid.UUID) error
+	DeleteIfUnattempted(ctx context.Context, codeID uuid.UUID) error
 	DeleteBefore(ctx context.Context, cutoff time.Time) error
 }
 
@@ -76,8 +76,8 @@ func (store postgresCodeStore) RecordAttempt(ctx context.Context, codeID uuid.UU
 		Updates(map[string]any{"attempt_count": gorm.Expr("attempt_count + 1"), "is_used": isCorrect}).Error
 }
 
-func (store postgresCodeStore) Delete(ctx context.Context, codeID uuid.UUID) error {
-	return store.db.Session(ctx).Delete(&SignInCode{}, "id = ?", codeID).Error
+func (store postgresCodeStore) DeleteIfUnattempted(ctx context.Context, codeID uuid.UUID) error {
+	return store.db.Session(ctx).Delete(&SignInCode{}, "id = ? AND attempt_count = 0", codeID).Error
 }
 
 func (store postgresCodeStore) DeleteBefore(ctx context.Context, cutoff time.Time) error {

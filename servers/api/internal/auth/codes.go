@@ -8,6 +8,7 @@ import (
 	"errors"
 	"fmt"
 	"math/big"
+	"net/netip"
 	"strings"
 	"time"
 
@@ -18,11 +19,12 @@ import (
 )
 
 const (
-	codeLifetime     = 10 * time.Minute
-	maxCodeAttempts  = 5
-	minCodeInterval  = 30 * time.Second
-	codeLimitWindow  = time.Hour
-	maxCodesPerEmail = 5
+	codeLifetime             = 10 * time.Minute
+	maxCodeAttempts          = 5
+	minCodeInterval          = 30 * time.Second
+	codeLimitWindow          = time.Hour
+	maxCodesPerEmail         = 5
+	ipv6SubscriberPrefixBits = 64
 )
 
 // RequestCode mails a new code to emailInput. The new code replaces any earlier one.
@@ -37,7 +39,7 @@ func (service *Service) RequestCode(ctx context.Context, emailInput, clientAddre
 	}
 	digits := fmt.Sprintf("%06d", number)
 
-	code := SignInCode{ID: uuid.New(), Email: email, ClientAddress: clientAddress, CodeHash: service.hashCode(email, digits)}
+	code := SignInCode{ID: uuid.New(), Email: email, ClientAddress: normalizeClientAddress(clientAddress), CodeHash: service.hashCode(email, digits)}
 	err = service.CodeStore.RunLocked(ctx, email, func(ctx context.Context) error {
 		code.CreatedAt = service.Clock.Now()
 		if err := service.checkCodeLimits(ctx, code); err != nil {
@@ -51,10 +53,22 @@ func (service *Service) RequestCode(ctx context.Context, emailInput, clientAddre
 
 	if err := service.Mailer.SendSignInCode(ctx, email, digits, language); err != nil {
 		// A code that was not sent must not replace the previous one or count towards a limit.
-		deleteErr := service.CodeStore.Delete(context.WithoutCancel(ctx), code.ID)
+		// One with attempts stays, or each failed send would allow maxCodeAttempts more guesses.
+		deleteErr := service.CodeStore.RunLocked(context.WithoutCancel(ctx), email, func(ctx context.Context) error {
+			return service.CodeStore.DeleteIfUnattempted(ctx, code.ID)
+		})
 		return errors.Join(apperror.New(apperror.KindUnavailable, "mail_unavailable", "mail server did not accept the message"), err, deleteErr)
 	}
 	return nil
+}
+
+// normalizeClientAddress reduces an IPv6 address to its prefix, since one subscriber can use every address in it.
+func normalizeClientAddress(clientAddress string) string {
+	address, err := netip.ParseAddr(clientAddress)
+	if err != nil || address.Unmap().Is4() {
+		return clientAddress
+	}
+	return netip.PrefixFrom(address, ipv6SubscriberPrefixBits).Masked().String()
 }
 
 func (service *Service) checkCodeLimits(ctx context.Context, code SignInCode) error {

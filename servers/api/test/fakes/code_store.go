@@ -60,9 +60,9 @@ func (store *InMemoryCodeStore) RecordAttempt(_ context.Context, codeID uuid.UUI
 	return nil
 }
 
-// Delete implements auth.CodeStore.
-func (store *InMemoryCodeStore) Delete(_ context.Context, codeID uuid.UUID) error {
-	store.deleteCodes(func(code auth.SignInCode) bool { return code.ID == codeID })
+// DeleteIfUnattempted implements auth.CodeStore.
+func (store *InMemoryCodeStore) DeleteIfUnattempted(_ context.Context, codeID uuid.UUID) error {
+	store.deleteCodes(func(code auth.SignInCode) bool { return code.ID == codeID && code.AttemptCount == 0 })
 	return nil
 }
 
