@@ -19,13 +19,8 @@ import (
 	"matjjang.app/api/internal/database"
 )
 
-// MaxUploadBytes is the size limit of an uploaded photo.
-const MaxUploadBytes = 10 << 20
-
 const (
-	urlPrefix = "/media/"
-	// maxConcurrentDecodes bounds memory: one 50-megapixel image decodes to 200 MB.
-	maxConcurrentDecodes = 2
+	urlPrefix            = "/media/"
 	unusedPhotoRetention = 7 * 24 * time.Hour
 )
 
@@ -39,49 +34,21 @@ type Dependencies struct {
 // Service stores photos under random names in Directory.
 type Service struct {
 	Dependencies
-	repository  repository
-	files       fileStore
-	decodeSlots *semaphore.Weighted
+	repository repository
+	files      fileStore
+	// Large photos have their own semaphore, so that they never delay the small ones that the app sends.
+	smallDecodeSemaphore, largeDecodeSemaphore *semaphore.Weighted
 }
 
 // NewService returns a Service.
 func NewService(dependencies Dependencies) *Service {
 	return &Service{
-		Dependencies: dependencies,
-		repository:   repository{db: dependencies.DB},
-		files:        fileStore{directory: dependencies.Directory},
-		decodeSlots:  semaphore.NewWeighted(maxConcurrentDecodes),
+		Dependencies:         dependencies,
+		repository:           repository{db: dependencies.DB},
+		files:                fileStore{directory: dependencies.Directory},
+		smallDecodeSemaphore: semaphore.NewWeighted(maxConcurrentSmallDecodes),
+		largeDecodeSemaphore: semaphore.NewWeighted(maxConcurrentLargeDecodes),
 	}
-}
-
-// StorePhoto stores a JPEG or PNG in both sizes and returns its URL path.
-func (service *Service) StorePhoto(ctx context.Context, userID uuid.UUID, upload io.Reader) (string, error) {
-	content, err := io.ReadAll(io.LimitReader(upload, MaxUploadBytes+1))
-	if err != nil {
-		return "", apperror.NewInvalidRequest("read photo: %v", err)
-	}
-	if len(content) > MaxUploadBytes {
-		return "", apperror.New(apperror.KindTooLarge, "photo_too_large", "file exceeds %d bytes", MaxUploadBytes)
-	}
-
-	if err := service.decodeSlots.Acquire(ctx, 1); err != nil {
-		return "", fmt.Errorf("wait for a decode slot: %w", err)
-	}
-	defer service.decodeSlots.Release(1)
-	decoded, err := decodePhoto(content)
-	if err != nil {
-		return "", err
-	}
-
-	// The row comes first, so that PurgeUnusedPhotos finds the files of an interrupted upload.
-	fileName := uuid.NewString() + ".jpg"
-	if err := service.repository.insert(ctx, photo{URL: urlPrefix + fileName, UserID: userID, CreatedAt: service.Clock.Now()}); err != nil {
-		return "", fmt.Errorf("insert photo: %w", err)
-	}
-	if err := service.files.writeAll(fileName, decoded); err != nil {
-		return "", errors.Join(apperror.New(apperror.KindUnavailable, "media_unavailable", "media directory is not writable"), err)
-	}
-	return urlPrefix + fileName, nil
 }
 
 // OpenPhoto opens a stored photo. fileName must match the pattern in openapi.yaml.
