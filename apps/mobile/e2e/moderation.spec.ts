@@ -133,7 +133,7 @@ test('a merge follows its preview and the chosen survivor', async ({
   await openModeration(page, /^Duplicates/);
   const card = page.getByRole('article', { name: 'Twin Noodle and Twin Noodle House' });
 
-  await getButton(card, 'Review merge').click();
+  await getButton(card, 'Review').click();
   await expect(page.getByRole('radio', { name: 'Keep Twin Noodle,' })).toBeChecked();
   await page.getByRole('radio', { name: 'Keep Twin Noodle House' }).click();
   await expect(page.getByText('What moves to Twin Noodle House')).toBeVisible();

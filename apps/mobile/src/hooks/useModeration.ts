@@ -14,7 +14,6 @@ import { useAuth } from '../contexts/AuthContext';
 import { useConfirm } from '../contexts/ConfirmContext';
 import { api } from '../services/api';
 import type { MergePreview, MergeRequest, ModerationQueue, Suspension } from '../services/apiTypes';
-import { sendRequest } from '../services/httpClient';
 import { invalidateRankingQueries, queryKeys } from '../services/queryKeys';
 import { useErrorToast } from './useErrorToast';
 

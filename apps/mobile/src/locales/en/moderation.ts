@@ -70,10 +70,10 @@ export const moderation = {
   duplicate: {
     label: '{{name}} and {{otherName}}',
     distance: '{{distance}} apart',
-    review: 'Review merge',
+    review: 'Review',
     find: 'Find duplicate',
     pickerTitle: 'Which place is the same?',
-    dismiss: 'Not the same',
+    dismiss: 'Different',
     dismissed: 'Kept as two places',
   },
   merge: {

@@ -16,7 +16,6 @@ import { useModerationAction } from '../../hooks/useModeration';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { api } from '../../services/api';
 import type { RestaurantCorrection, RestaurantSummary } from '../../services/apiTypes';
-import { sendRequest } from '../../services/httpClient';
 import { spacing } from '../../theme/layout';
 import { MAX_ADDRESS_LENGTH, MAX_RESTAURANT_NAME_LENGTH } from '../../utils/restaurantLimits';
 import { CategoryField } from './CategoryField';

@@ -7,7 +7,6 @@ import { useModerationAction } from '../../hooks/useModeration';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { api } from '../../services/api';
 import type { MergePreview } from '../../services/apiTypes';
-import { sendRequest } from '../../services/httpClient';
 
 interface MergeButtonProps {
   preview: MergePreview;

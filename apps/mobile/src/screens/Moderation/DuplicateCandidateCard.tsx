@@ -10,7 +10,6 @@ import { useModerationAction } from '../../hooks/useModeration';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { api } from '../../services/api';
 import type { DuplicateCandidate } from '../../services/apiTypes';
-import { sendRequest } from '../../services/httpClient';
 import { computeDistanceMeters, formatDistance } from '../../utils/distance';
 import { ModeratedRestaurantRow } from './ModeratedRestaurantRow';
 import { QueueCard } from './QueueCard';

@@ -13,7 +13,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { PostReportReason, ReportedPost } from '../../services/apiTypes';
 import { radii, spacing } from '../../theme/layout';
-import { formatRelativeTime } from '../../utils/time';
 import { QueueCard } from './QueueCard';
 import { ReporterComment } from './ReporterComment';
 import { useReportedPostActions } from './useReportedPostActions';

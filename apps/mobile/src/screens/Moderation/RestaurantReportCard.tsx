@@ -14,8 +14,6 @@ import { useModerationAction } from '../../hooks/useModeration';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { api } from '../../services/api';
 import type { RestaurantReport } from '../../services/apiTypes';
-import { sendRequest } from '../../services/httpClient';
-import { formatRelativeTime } from '../../utils/time';
 import { ModeratedRestaurantRow } from './ModeratedRestaurantRow';
 import { QueueCard } from './QueueCard';
 import { ReporterComment } from './ReporterComment';

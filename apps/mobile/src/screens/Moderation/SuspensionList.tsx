@@ -12,9 +12,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useModerationAction, useSuspensions } from '../../hooks/useModeration';
 import { api } from '../../services/api';
 import type { Suspension } from '../../services/apiTypes';
-import { sendRequest } from '../../services/httpClient';
 import { illustrations } from '../../theme/artwork';
-import { formatShortDate } from '../../utils/time';
 
 export function SuspensionList(): ReactElement {
   const { t } = useTranslation('moderation');

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useModerationAction } from '../../hooks/useModeration';
 import { api } from '../../services/api';
 import type { ReportedPost } from '../../services/apiTypes';
-import { sendRequest } from '../../services/httpClient';
 
 type PostActions = Record<'hide' | 'dismiss' | 'suspend', ReturnType<typeof useModerationAction>>;
 
