@@ -68,6 +68,20 @@ func TestHidePost_RemovesPostFromEveryFeed(t *testing.T) {
 	assert.Equal(t, []int{0, 0, 0, 0, 0}, countPosts())
 }
 
+func TestHidePost_RemovesPhotoFromRestaurant(t *testing.T) {
+	t.Parallel()
+	fixture := newModerationFixture(t)
+	postID := fixture.diner.RankWithPost(openapi.VisitCreation{RestaurantID: fixture.survivorID, PhotoURL: new(fixture.diner.UploadPhoto())})
+	getPhotoURL := func() *string {
+		return testserver.Decode[openapi.RestaurantDetail](fixture.NewGuest().Get("/restaurants/" + fixture.survivorID.String())).Summary.PhotoURL
+	}
+	require.NotNil(t, getPhotoURL())
+
+	fixture.moderator.Post("/moderation/posts/"+postID.String()+"/hide", nil).RequireSuccess()
+
+	assert.Nil(t, getPhotoURL())
+}
+
 func TestHidePost_RecordsOneActionForRepeatedCalls(t *testing.T) {
 	t.Parallel()
 	fixture := newModerationFixture(t)

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createAccount } from '../../../test/accounts';
 import { mockServer } from '../../../test/mockServer';
@@ -38,9 +38,9 @@ it('hides a reported post after a confirmation', async () => {
   await openModeration();
 
   fireEvent.press(await screen.findByLabelText('Hide post'));
-  await screen.findByText('Hide this post?');
+  const [dialog] = await screen.findAllByLabelText('Hide this post?');
   expect(mockServer.history.post).toHaveLength(0);
-  fireEvent.press(screen.getByLabelText('Hide post'));
+  fireEvent.press(within(dialog).getByLabelText('Hide post'));
 
   expect(await screen.findByText('No reported posts')).toBeOnTheScreen();
   expect(mockServer.history.post).toHaveLength(1);
