@@ -175,7 +175,8 @@ test('a correction moves the pin and resolves its report', async ({
   await page.mouse.down();
   await page.mouse.move(200, 400, { steps: 5 });
   await page.mouse.up();
-  await getButton(page, 'Use this spot').click();
+  // The map reports its region only after the movement has ended.
+  await getButton(page, 'Use this spot').click({ delay: 500 });
   await expect(page.getByText(/^Moved \d+/)).toBeVisible();
   await getButton(page, 'Save changes').click();
 

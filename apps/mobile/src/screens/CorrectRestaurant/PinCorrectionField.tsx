@@ -11,6 +11,7 @@ import type { Coordinates } from '../../platform/types';
 import type { Category } from '../../services/apiTypes';
 import { spacing } from '../../theme/layout';
 import { computeDistanceMeters, formatDistance } from '../../utils/distance';
+import { isPinMoved } from './correction';
 
 interface PinCorrectionFieldProps {
   originalPosition: Coordinates;
@@ -43,7 +44,7 @@ export function PinCorrectionField({
     <View>
       <View style={styles.header}>
         <Text variant="label">{t('correction.pin')}</Text>
-        {movedDistanceM > 0 && (
+        {isPinMoved(originalPosition, position) && (
           <StatusPill
             tone="primary"
             label={t('correction.pinMoved', { distance: formatDistance(movedDistanceM) })}

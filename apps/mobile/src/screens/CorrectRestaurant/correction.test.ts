@@ -8,8 +8,12 @@ const ORIGINAL: CorrectionDraft = {
   isClosed: true,
 };
 
-it('ignores surrounding spaces and an equal position', () => {
-  const draft = { ...ORIGINAL, name: ' Golmok Kalguksu ', position: { ...ORIGINAL.position } };
+it('ignores surrounding spaces and a rounding error in the position', () => {
+  const draft = {
+    ...ORIGINAL,
+    name: ' Golmok Kalguksu ',
+    position: { lat: 37.566300001, lng: 126.991 },
+  };
 
   expect(buildCorrection(ORIGINAL, draft)).toEqual({});
 });

@@ -1,4 +1,8 @@
-import type { RestaurantCorrection, RestaurantSummary } from '../../services/apiTypes';
+import type { Coordinate, RestaurantCorrection, RestaurantSummary } from '../../services/apiTypes';
+import { computeDistanceMeters } from '../../utils/distance';
+
+/** A map that nobody dragged still reports its centre with a rounding error. */
+const MIN_PIN_MOVEMENT_METERS = 1;
 
 /** The values of the correction form. */
 export type CorrectionDraft = Required<RestaurantCorrection>;
@@ -14,6 +18,10 @@ export function createDraft({
   return { name, category, address, position: { lat, lng }, isClosed };
 }
 
+export function isPinMoved(from: Coordinate, to: Coordinate): boolean {
+  return computeDistanceMeters(from, to) >= MIN_PIN_MOVEMENT_METERS;
+}
+
 /** Returns only the changed fields, because a sent position resolves the restaurant's wrong-pin reports. */
 export function buildCorrection(
   original: CorrectionDraft,
@@ -22,13 +30,12 @@ export function buildCorrection(
   const name = draft.name.trim();
   const address = draft.address.trim();
   const { category, position, isClosed } = draft;
-  const isMoved = position.lat !== original.position.lat || position.lng !== original.position.lng;
 
   return {
     ...(name !== original.name && { name }),
     ...(category !== original.category && { category }),
     ...(address !== original.address && { address }),
-    ...(isMoved && { position }),
+    ...(isPinMoved(original.position, position) && { position }),
     ...(isClosed !== original.isClosed && { isClosed }),
   };
 }
