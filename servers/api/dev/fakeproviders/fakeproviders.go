@@ -13,12 +13,12 @@ import (
 
 // The share texts that the fake providers answer.
 const (
-	NaverShareText        = "[네이버지도]\n서울 맛집\nhttps://naver.me/sample"
-	NaverLargeShareText   = "[네이버지도]\n십 년 치 맛집\nhttps://naver.me/large"
-	NaverPrivateShareText = "[네이버지도]\n비공개 목록\nhttps://naver.me/private"
-	NaverPlaceShareText   = "[네이버지도]\n등불주점\nhttps://naver.me/place"
-	KakaoShareText        = "[카카오맵] 가 볼 곳\nhttps://kko.to/sample"
-	KakaoRefusedShareText = "[카카오맵] 야식 지도\nhttps://kko.to/refused"
+	NaverShareText            = "[네이버지도]\n서울 맛집\nhttps://naver.me/sample"
+	NaverLargeShareText       = "[네이버지도]\n십 년 치 맛집\nhttps://naver.me/large"
+	NaverPrivateShareText     = "[네이버지도]\n비공개 목록\nhttps://naver.me/private"
+	NaverSingleEntryShareText = "[네이버지도]\n등불주점\nhttps://naver.me/place"
+	KakaoShareText            = "[카카오맵] 가 볼 곳\nhttps://kko.to/sample"
+	KakaoRefusedShareText     = "[카카오맵] 야식 지도\nhttps://kko.to/refused"
 )
 
 // Usage lists the sample links, for the development server to print.
@@ -71,18 +71,18 @@ func writeJSON(writer http.ResponseWriter, statusCode int, body jsonObject) {
 }
 
 // getPage returns the entries of the page that starts at offsetText, and the offset of the next page.
-func getPage(places []Place, offsetText string, convert func(Place) jsonObject) (entries []jsonObject, nextOffset int) {
+func getPage(entries []Entry, offsetText string, convert func(Entry) jsonObject) (page []jsonObject, nextOffset int) {
 	offset, _ := strconv.Atoi(offsetText)
-	offset = min(max(offset, 0), len(places))
-	nextOffset = min(offset+(len(places)+pageCount-1)/pageCount, len(places))
-	entries = []jsonObject{}
-	for _, place := range places[offset:nextOffset] {
-		entries = append(entries, convert(place))
+	offset = min(max(offset, 0), len(entries))
+	nextOffset = min(offset+(len(entries)+pageCount-1)/pageCount, len(entries))
+	page = []jsonObject{}
+	for _, entry := range entries[offset:nextOffset] {
+		page = append(page, convert(entry))
 	}
-	return entries, nextOffset
+	return page, nextOffset
 }
 
-// getProviderID is the same for a place in every list.
-func (place Place) getProviderID() string {
-	return strconv.FormatUint(uint64(crc32.ChecksumIEEE(fmt.Append(nil, place.Name, place.Position))), 10)
+// getProviderID is the same for an entry in every list.
+func (entry Entry) getProviderID() string {
+	return strconv.FormatUint(uint64(crc32.ChecksumIEEE(fmt.Append(nil, entry.Name, entry.Position))), 10)
 }

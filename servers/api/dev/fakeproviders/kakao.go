@@ -5,17 +5,17 @@ import "net/http"
 const (
 	kakaoSampleID  = "10000001"
 	kakaoRefusedID = "10000002"
-	kakaoFolderURL = "https://applink.map.kakao.com/open?page=bookmark&folderid="
+	kakaoListURL   = "https://applink.map.kakao.com/open?page=bookmark&folderid="
 )
 
 func registerKakaoRoutes(mux *http.ServeMux) {
-	registerShortLink(mux, "GET kko.to/sample", kakaoFolderURL+kakaoSampleID)
-	registerShortLink(mux, "GET kko.to/refused", kakaoFolderURL+kakaoRefusedID)
+	registerShortLink(mux, "GET kko.to/sample", kakaoListURL+kakaoSampleID)
+	registerShortLink(mux, "GET kko.to/refused", kakaoListURL+kakaoRefusedID)
 
 	mux.HandleFunc("GET map.kakao.com/folder/info", requireReferer(func(writer http.ResponseWriter, request *http.Request) {
 		switch request.URL.Query().Get("folderId") {
 		case kakaoSampleID:
-			writeJSON(writer, http.StatusOK, jsonObject{"folders": []jsonObject{{"title": "가 볼 곳", "favorite_cnt": len(kakaoPlaces), "status": "O"}}})
+			writeJSON(writer, http.StatusOK, jsonObject{"folders": []jsonObject{{"title": "가 볼 곳", "favorite_cnt": len(kakaoEntries), "status": "O"}}})
 		case kakaoRefusedID:
 			writer.WriteHeader(http.StatusForbidden)
 		default:
@@ -24,9 +24,9 @@ func registerKakaoRoutes(mux *http.ServeMux) {
 	}))
 
 	mux.HandleFunc("GET map.kakao.com/favorite/list", requireReferer(func(writer http.ResponseWriter, request *http.Request) {
-		favorites, nextOffset := getPage(kakaoPlaces, request.URL.Query().Get("next_id"), toKakaoFavorite)
+		favorites, nextOffset := getPage(kakaoEntries, request.URL.Query().Get("next_id"), toKakaoFavorite)
 		body := jsonObject{"favorites": favorites}
-		if nextOffset < len(kakaoPlaces) {
+		if nextOffset < len(kakaoEntries) {
 			body["next_id"] = nextOffset
 		}
 		writeJSON(writer, http.StatusOK, body)
@@ -43,12 +43,12 @@ func requireReferer(handler http.HandlerFunc) http.HandlerFunc {
 	}
 }
 
-func toKakaoFavorite(place Place) jsonObject {
+func toKakaoFavorite(entry Entry) jsonObject {
 	favorite := jsonObject{
-		"type": "PLACE", "key": place.getProviderID(), "display1": place.Name, "display2": place.getAddress(),
-		"memo": place.memo, "lat": place.Position.Lat, "lon": place.Position.Lng,
+		"type": "PLACE", "key": entry.getProviderID(), "display1": entry.Name, "display2": entry.getAddress(),
+		"memo": entry.memo, "lat": entry.Position.Lat, "lon": entry.Position.Lng,
 	}
-	if place.isAddress {
+	if entry.isAddress {
 		favorite["type"] = "ADDRESS"
 	}
 	return favorite

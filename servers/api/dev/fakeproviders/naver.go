@@ -10,7 +10,7 @@ const (
 	naverSampleID  = "00000000000000000000000000000001"
 	naverLargeID   = "00000000000000000000000000000002"
 	naverPrivateID = "00000000000000000000000000000003"
-	naverFolderURL = "https://map.naver.com/p/favorite/sharedPlace/folder/"
+	naverListURL   = "https://map.naver.com/p/favorite/sharedPlace/folder/"
 )
 
 var naverCategoryPaths = map[catalog.Category][]string{
@@ -27,15 +27,15 @@ var naverCategoryPaths = map[catalog.Category][]string{
 }
 
 func registerNaverRoutes(mux *http.ServeMux) {
-	registerShortLink(mux, "GET naver.me/sample", naverFolderURL+naverSampleID)
-	registerShortLink(mux, "GET naver.me/large", naverFolderURL+naverLargeID)
-	registerShortLink(mux, "GET naver.me/private", naverFolderURL+naverPrivateID)
+	registerShortLink(mux, "GET naver.me/sample", naverListURL+naverSampleID)
+	registerShortLink(mux, "GET naver.me/large", naverListURL+naverLargeID)
+	registerShortLink(mux, "GET naver.me/private", naverListURL+naverPrivateID)
 	registerShortLink(mux, "GET naver.me/place", "https://map.naver.com/p/entry/place/1900000002")
 
 	mux.HandleFunc("GET pages.map.naver.com/save-pages/api/maps-bookmark/v3/shares/{id}/bookmarks", func(writer http.ResponseWriter, request *http.Request) {
 		switch request.PathValue("id") {
 		case naverSampleID:
-			writeNaverPage(writer, request, "서울 맛집", naverPlaces)
+			writeNaverPage(writer, request, "서울 맛집", naverEntries)
 		case naverLargeID:
 			writeNaverPage(writer, request, "십 년 치 맛집", buildLargeList())
 		default:
@@ -44,22 +44,22 @@ func registerNaverRoutes(mux *http.ServeMux) {
 	})
 }
 
-func writeNaverPage(writer http.ResponseWriter, request *http.Request, title string, places []Place) {
-	bookmarks, _ := getPage(places, request.URL.Query().Get("start"), toNaverBookmark)
-	writeJSON(writer, http.StatusOK, jsonObject{"folder": jsonObject{"name": title, "bookmarkCount": len(places)}, "bookmarkList": bookmarks})
+func writeNaverPage(writer http.ResponseWriter, request *http.Request, title string, entries []Entry) {
+	bookmarks, _ := getPage(entries, request.URL.Query().Get("start"), toNaverBookmark)
+	writeJSON(writer, http.StatusOK, jsonObject{"folder": jsonObject{"name": title, "bookmarkCount": len(entries)}, "bookmarkList": bookmarks})
 }
 
-func toNaverBookmark(place Place) jsonObject {
+func toNaverBookmark(entry Entry) jsonObject {
 	bookmark := jsonObject{
-		"name": place.Name, "px": place.Position.Lng, "py": place.Position.Lat, "address": place.getAddress(), "memo": place.memo,
+		"name": entry.Name, "px": entry.Position.Lng, "py": entry.Position.Lat, "address": entry.getAddress(), "memo": entry.memo,
 		"type": "address", "mcid": "ADDRESS",
 	}
-	if place.isAddress {
+	if entry.isAddress {
 		return bookmark
 	}
-	bookmark["type"], bookmark["mcid"], bookmark["sid"] = "place", "DINING", place.getProviderID()
-	bookmark["cidPath"], bookmark["available"] = naverCategoryPaths[place.Category], !place.isClosed
-	if place.isShop {
+	bookmark["type"], bookmark["mcid"], bookmark["sid"] = "place", "DINING", entry.getProviderID()
+	bookmark["cidPath"], bookmark["available"] = naverCategoryPaths[entry.Category], !entry.isClosed
+	if entry.isShop {
 		bookmark["mcid"] = "SHOPPING"
 	}
 	return bookmark

@@ -105,7 +105,7 @@ func TestImport_FailsWithErrorCodeAndNoItems(t *testing.T) {
 	session := newImportSession(t)
 	jobs := map[openapi.ImportErrorCode]openapi.ImportJob{
 		"private_list":       session.importLink(fakeproviders.NaverPrivateShareText),
-		"single_place_link":  session.importLink(fakeproviders.NaverPlaceShareText),
+		"single_place_link":  session.importLink(fakeproviders.NaverSingleEntryShareText),
 		"provider_refused":   session.importLink(fakeproviders.KakaoRefusedShareText),
 		"unsupported_link":   session.importLink("https://example.invalid/list\x00"),
 		"labeled_places":     session.importFile(readImportSample(t, "google", "labeled_places.json")),

@@ -100,8 +100,8 @@ func TestParseExport_ReadsUnionOfArchiveWithoutLabeledPlaces(t *testing.T) {
 
 func TestParseExport_SkipsUnrelatedEntries(t *testing.T) {
 	archive := buildZip(t,
-		archiveEntry{"__MACOSX/Takeout/list.csv", []byte("Ghost,," + placeURL)},
-		archiveEntry{"Takeout/archive_browser.html", []byte("Page,," + placeURL)},
+		archiveEntry{"__MACOSX/Takeout/list.csv", []byte("Ghost,," + sampleMapsURL)},
+		archiveEntry{"Takeout/archive_browser.html", []byte("Page,," + sampleMapsURL)},
 		archiveEntry{"Takeout/settings.json", []byte(`{"units": "metric"}`)},
 		archiveEntry{"Takeout/binary.csv", []byte("\xff\xd8\xff")},
 		readSampleEntry(t, "list_chinese_header.csv"),

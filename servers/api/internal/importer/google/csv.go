@@ -21,7 +21,7 @@ const (
 
 var unsupportedSeparators = []rune{';', '\t', '|'}
 
-// parseCSV adds the places of a saved list to builder.
+// parseCSV adds the items of a saved list to builder.
 func parseCSV(text []byte, builder *savedlist.Builder) error {
 	if err := checkDelimiterCount(text, ",;\t|"); err != nil {
 		return err
@@ -39,14 +39,14 @@ func parseCSV(text []byte, builder *savedlist.Builder) error {
 	return errUnrelatedDocument
 }
 
-// readRecords returns errUnrelatedDocument unless text has a place, or is a header without data rows.
+// readRecords returns errUnrelatedDocument unless text has an item, or is a header without data rows.
 func readRecords(text []byte, separator rune, builder *savedlist.Builder) error {
 	reader := csv.NewReader(bytes.NewReader(text))
 	reader.Comma = separator
 	reader.FieldsPerRecord = -1
 	reader.ReuseRecord = true
 
-	var placeCount, unreadablePlaceCount, headerFieldCount int
+	var itemCount, unreadableItemCount, headerFieldCount int
 	hasOtherDataRow := false
 	for {
 		startOffset := reader.InputOffset()
@@ -54,8 +54,8 @@ func readRecords(text []byte, separator rune, builder *savedlist.Builder) error 
 		if errors.Is(err, io.EOF) {
 			break
 		}
-		if item, isPlace := parseRecord(record); err == nil && isPlace {
-			placeCount++
+		if item, isItem := parseRecord(record); err == nil && isItem {
+			itemCount++
 			if err := builder.AddItem(item); err != nil {
 				return err
 			}
@@ -66,28 +66,28 @@ func readRecords(text []byte, separator rune, builder *savedlist.Builder) error 
 			hasOtherDataRow = hasOtherDataRow || len(record) == headerFieldCount
 			headerFieldCount = len(record)
 		}
-		// A record with an unbalanced quote can span the lines of several places.
-		unreadablePlaceCount += len(embeddedMapsURLPattern.FindAllIndex(text[startOffset:reader.InputOffset()], savedlist.MaxItemCount))
+		// A record with an unbalanced quote can span the lines of several items.
+		unreadableItemCount += len(embeddedMapsURLPattern.FindAllIndex(text[startOffset:reader.InputOffset()], savedlist.MaxItemCount))
 	}
 
-	isEmptyList := headerFieldCount > 0 && !hasOtherDataRow && unreadablePlaceCount == 0
-	if placeCount == 0 && !isEmptyList {
+	isEmptyList := headerFieldCount > 0 && !hasOtherDataRow && unreadableItemCount == 0
+	if itemCount == 0 && !isEmptyList {
 		return errUnrelatedDocument
 	}
-	builder.SkipEntries(unreadablePlaceCount)
+	builder.SkipEntries(unreadableItemCount)
 	return nil
 }
 
-func parseRecord(record []string) (item savedlist.Item, isPlace bool) {
+func parseRecord(record []string) (item savedlist.Item, isItem bool) {
 	if len(record) <= urlColumn {
 		return item, false
 	}
-	item, isPlace = parseMapsURL(record[urlColumn])
+	item, isItem = parseMapsURL(record[urlColumn])
 	if title := strings.TrimSpace(record[titleColumn]); title != "" {
 		item.Name = title
 	}
 	item.Memo = record[noteColumn]
-	return item, isPlace
+	return item, isItem
 }
 
 // isHeader reports whether record has text, and no URL, in each of its first three fields.

@@ -18,7 +18,7 @@ import (
 	"matjjang.app/api/internal/importer/savedlist"
 )
 
-const placeURL = "https://www.google.com/maps/place/Kiln/data=!4m2!3m1!1s0x0:0x1"
+const sampleMapsURL = "https://www.google.com/maps/place/Kiln/data=!4m2!3m1!1s0x0:0x1"
 
 var readableSampleNames = []string{
 	"list_korean.csv", "list_chinese_header.csv", "list_empty.csv", "saved_places_new.json", "saved_places_old.json", "my_maps.kml",
@@ -122,13 +122,13 @@ func TestParseExport_FailsWithCause(t *testing.T) {
 	}{
 		"labeled places":      {readSample(t, "labeled_places.json"), savedlist.ErrLabeledPlaces},
 		"EUC-KR":              {encodeText(t, korean.EUCKR, readSample(t, "list_korean.csv")), savedlist.ErrNotUTF8},
-		"semicolons":          {"Title;Note;URL\nKiln;;" + placeURL, savedlist.ErrUnsupportedSeparator},
-		"tabs":                {"Title\tNote\tURL\nKiln\tgood, cheap, near\t" + placeURL, savedlist.ErrUnsupportedSeparator},
+		"semicolons":          {"Title;Note;URL\nKiln;;" + sampleMapsURL, savedlist.ErrUnsupportedSeparator},
+		"tabs":                {"Title\tNote\tURL\nKiln\tgood, cheap, near\t" + sampleMapsURL, savedlist.ErrUnsupportedSeparator},
 		"empty file":          {"", savedlist.ErrUnsupportedFormat},
 		"image":               {"\xff\xd8\xff\xe0\x00\x10JFIF", savedlist.ErrUnsupportedFormat},
 		"unrelated CSV":       {"name,age,city\nKim,30,Seoul\n", savedlist.ErrUnsupportedFormat},
 		"unrelated JSON":      {`{"settings": [1, 2, 3]}`, savedlist.ErrUnsupportedFormat},
-		"URL in other column": {"URL,Title,Note\n" + placeURL + ",Kiln,\n", savedlist.ErrUnsupportedFormat},
+		"URL in other column": {"URL,Title,Note\n" + sampleMapsURL + ",Kiln,\n", savedlist.ErrUnsupportedFormat},
 		"truncated GeoJSON":   {readSample(t, "saved_places_new.json")[:700], savedlist.ErrUnsupportedFormat},
 		"truncated KML":       {readSample(t, "my_maps.kml")[:300], savedlist.ErrUnsupportedFormat},
 		"too many fields":     {strings.Repeat(",", maxDelimiterCount+1), savedlist.ErrTooLarge},
@@ -143,23 +143,23 @@ func TestParseExport_FailsWithCause(t *testing.T) {
 	}
 }
 
-func TestParseExport_CountsPlacesInsideUnbalancedQuote(t *testing.T) {
-	actual := parseContent(t, "Kiln,,"+placeURL+"\nA,\"open,"+placeURL+"2\nB,,"+placeURL+"3\n")
+func TestParseExport_CountsItemsInsideUnbalancedQuote(t *testing.T) {
+	actual := parseContent(t, "Kiln,,"+sampleMapsURL+"\nA,\"open,"+sampleMapsURL+"2\nB,,"+sampleMapsURL+"3\n")
 
 	assert.Equal(t, savedlist.List{Items: []savedlist.Item{{Name: "Kiln", ProviderID: "1"}}, SkippedCount: 2}, actual)
 }
 
 func TestParseExport_DiscardsRatingAndReviewText(t *testing.T) {
 	actual := parseContent(t, `{"type": "FeatureCollection", "features": [{"geometry": {"coordinates": [127.05, 37.54]}, "properties": {
-		"google_maps_url": "`+placeURL+`", "location": {"name": "Kiln"}, "five_star_rating_published": 2, "review_text_published": "Cold"}}]}`)
+		"google_maps_url": "`+sampleMapsURL+`", "location": {"name": "Kiln"}, "five_star_rating_published": 2, "review_text_published": "Cold"}}]}`)
 
 	assert.Equal(t, []savedlist.Item{{Name: "Kiln", ProviderID: "1", Position: &geo.Point{Lat: 37.54, Lng: 127.05}}}, actual.Items)
 }
 
-func TestParseExport_SkipsFeatureWithoutURLAmongPlaces(t *testing.T) {
+func TestParseExport_SkipsFeatureWithoutURLAmongItems(t *testing.T) {
 	actual := parseContent(t, `{"type": "FeatureCollection", "features": [
 		{"geometry": {"coordinates": [126.95, 37.55]}, "properties": {"location": {"name": "Home"}}},
-		{"properties": {"google_maps_url": "`+placeURL+`", "location": {"name": "Kiln"}}}]}`)
+		{"properties": {"google_maps_url": "`+sampleMapsURL+`", "location": {"name": "Kiln"}}}]}`)
 
 	assert.Equal(t, savedlist.List{Items: []savedlist.Item{{Name: "Kiln", ProviderID: "1"}}, SkippedCount: 1}, actual)
 }
@@ -174,7 +174,7 @@ func TestParseExport_ReadsIrregularGeoJSONCoordinates(t *testing.T) {
 	for coordinates, expected := range cases {
 		t.Run(coordinates, func(t *testing.T) {
 			actual := parseContent(t, `{"type": "FeatureCollection", "features": [{"geometry": {"coordinates": `+coordinates+`},
-				"properties": {"google_maps_url": "`+placeURL+`", "location": {"name": "Kiln"}}}]}`)
+				"properties": {"google_maps_url": "`+sampleMapsURL+`", "location": {"name": "Kiln"}}}]}`)
 
 			assert.Equal(t, []savedlist.Item{{Name: "Kiln", ProviderID: "1", Position: expected}}, actual.Items)
 		})

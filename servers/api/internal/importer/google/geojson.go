@@ -28,7 +28,7 @@ type feature struct {
 	} `json:"properties"`
 }
 
-// parseGeoJSON adds the places of Saved Places.json or Reviews.json to builder. A feature without
+// parseGeoJSON adds the items of Saved Places.json or Reviews.json to builder. A feature without
 // a Google Maps URL is never added, because that is the shape of the user's home and work.
 func parseGeoJSON(text []byte, builder *savedlist.Builder) error {
 	if !bytes.Contains(text, []byte(`"FeatureCollection"`)) {
@@ -44,32 +44,32 @@ func parseGeoJSON(text []byte, builder *savedlist.Builder) error {
 		return fmt.Errorf("decode GeoJSON: %w: %w", err, savedlist.ErrUnsupportedFormat)
 	}
 
-	placeCount := 0
+	itemCount := 0
 	for _, rawFeature := range collection.Features {
-		item, isPlace := parseFeature(rawFeature)
-		if !isPlace {
+		item, isItem := parseFeature(rawFeature)
+		if !isItem {
 			continue
 		}
-		placeCount++
+		itemCount++
 		if err := builder.AddItem(item); err != nil {
 			return err
 		}
 	}
-	if placeCount == 0 && len(collection.Features) > 0 {
+	if itemCount == 0 && len(collection.Features) > 0 {
 		return fmt.Errorf("no feature has a Google Maps URL: %w", savedlist.ErrLabeledPlaces)
 	}
-	builder.SkipEntries(len(collection.Features) - placeCount)
+	builder.SkipEntries(len(collection.Features) - itemCount)
 	return nil
 }
 
-func parseFeature(rawFeature json.RawMessage) (item savedlist.Item, isPlace bool) {
+func parseFeature(rawFeature json.RawMessage) (item savedlist.Item, isItem bool) {
 	var decoded feature
 	if err := json.Unmarshal(rawFeature, &decoded); err != nil {
 		return item, false
 	}
 	properties, coordinates := decoded.Properties, decoded.Geometry.Coordinates
 
-	item, isPlace = parseMapsURL(cmp.Or(properties.URL, properties.OldURL))
+	item, isItem = parseMapsURL(cmp.Or(properties.URL, properties.OldURL))
 	item.Address = properties.Location.Address
 	item.Position = cmp.Or(parsePosition(fmt.Sprint(coordinates[1]), fmt.Sprint(coordinates[0])), item.Position)
 	item.Name = cmp.Or(properties.Location.Name, properties.Location.OldName)
@@ -77,5 +77,5 @@ func parseFeature(rawFeature json.RawMessage) (item savedlist.Item, isPlace bool
 		item.Name = properties.OldTitle
 		item.ExclusionReason = savedlist.ExclusionAddressOnly
 	}
-	return item, isPlace
+	return item, isItem
 }

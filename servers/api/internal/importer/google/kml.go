@@ -38,8 +38,8 @@ func parseKML(text []byte, builder *savedlist.Builder) error {
 		if err != nil {
 			return fmt.Errorf("decode KML: %w: %w", err, savedlist.ErrUnsupportedFormat)
 		}
-		item, isPlace := decoded.toItem()
-		if !isPlace {
+		item, isItem := decoded.toItem()
+		if !isItem {
 			builder.SkipEntries(1)
 		} else if err := builder.AddItem(item); err != nil {
 			return err
@@ -61,7 +61,7 @@ func decodeNextPlacemark(decoder *xml.Decoder) (placemark, error) {
 	}
 }
 
-func (decoded placemark) toItem() (item savedlist.Item, isPlace bool) {
+func (decoded placemark) toItem() (item savedlist.Item, isItem bool) {
 	item = savedlist.Item{Name: decoded.Name, Address: decoded.Address}
 	if fields := strings.SplitN(decoded.Coordinates, ",", 3); len(fields) >= 2 {
 		item.Position = parsePosition(fields[1], fields[0])

@@ -25,12 +25,12 @@ var (
 	embeddedMapsURLPattern = regexp.MustCompile(mapsURLExpression)
 	nameSegmentPattern     = regexp.MustCompile(`^/maps/(?:place|search)/([^/@][^/]*)`)
 	featureIDPattern       = regexp.MustCompile(`(?i)0x([0-9a-f]{1,16})(?::|%3A)0x([0-9a-f]{1,16})`)
-	placePositionPattern   = regexp.MustCompile(`!3d` + decimalExpression + `!4d` + decimalExpression)
+	exactPositionPattern   = regexp.MustCompile(`!3d` + decimalExpression + `!4d` + decimalExpression)
 	viewportPattern        = regexp.MustCompile(`/@` + decimalExpression + `,` + decimalExpression)
 	droppedPinPattern      = regexp.MustCompile(`^` + decimalExpression + `, *` + decimalExpression + `$`)
 )
 
-// parseMapsURL returns what a Google Maps URL says about its place. The URL is never requested.
+// parseMapsURL returns what a Google Maps URL says about its item. The URL is never requested.
 func parseMapsURL(rawURL string) (item savedlist.Item, isMapsURL bool) {
 	rawURL = strings.TrimSpace(rawURL)
 	if !mapsURLPattern.MatchString(rawURL) {
@@ -49,7 +49,7 @@ func parseMapsURL(rawURL string) (item savedlist.Item, isMapsURL bool) {
 		item.ProviderID = strconv.FormatUint(customerID, 10)
 	}
 
-	item.Position = findPosition(placePositionPattern, rawURL)
+	item.Position = findPosition(exactPositionPattern, rawURL)
 	if pin := findPosition(droppedPinPattern, item.Name); pin != nil {
 		item.Position = pin
 		item.ExclusionReason = savedlist.ExclusionAddressOnly

@@ -21,7 +21,7 @@ type favorite struct {
 
 func addFavorites(builder *savedlist.Builder, rawFavorites []json.RawMessage) error {
 	for _, rawFavorite := range rawFavorites {
-		if item, isPlace := parseFavorite(rawFavorite); !isPlace {
+		if item, isItem := parseFavorite(rawFavorite); !isItem {
 			builder.SkipEntries(1)
 		} else if err := builder.AddItem(item); err != nil {
 			return err
@@ -30,7 +30,7 @@ func addFavorites(builder *savedlist.Builder, rawFavorites []json.RawMessage) er
 	return nil
 }
 
-func parseFavorite(rawFavorite json.RawMessage) (item savedlist.Item, isPlace bool) {
+func parseFavorite(rawFavorite json.RawMessage) (item savedlist.Item, isItem bool) {
 	var decoded favorite
 	if err := json.Unmarshal(rawFavorite, &decoded); err != nil {
 		return item, false

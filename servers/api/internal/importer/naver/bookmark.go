@@ -14,7 +14,7 @@ type bookmark struct {
 	Lng          float64  `json:"px"`
 	Lat          float64  `json:"py"`
 	Type         string   `json:"type"`
-	PlaceID      string   `json:"sid"`
+	ProviderID   string   `json:"sid"`
 	Address      string   `json:"address"`
 	Memo         string   `json:"memo"`
 	MainCategory string   `json:"mcid"`
@@ -46,7 +46,7 @@ var categoryByCodes = map[string]catalog.Category{
 	"220051/220556": catalog.CategoryIzakaya,
 }
 
-func parseBookmark(rawBookmark json.RawMessage) (item savedlist.Item, isPlace bool) {
+func parseBookmark(rawBookmark json.RawMessage) (item savedlist.Item, isItem bool) {
 	var decoded bookmark
 	if err := json.Unmarshal(rawBookmark, &decoded); err != nil {
 		return item, false
@@ -60,7 +60,7 @@ func parseBookmark(rawBookmark json.RawMessage) (item savedlist.Item, isPlace bo
 		ExclusionReason: decoded.getExclusionReason(),
 	}
 	if decoded.Type == "place" {
-		item.ProviderID = decoded.PlaceID
+		item.ProviderID = decoded.ProviderID
 	}
 	return item, true
 }

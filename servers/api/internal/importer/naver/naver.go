@@ -38,7 +38,7 @@ func FetchList(ctx context.Context, client *fetch.Client, shareID string, report
 			return savedlist.List{}, fmt.Errorf("fetch Naver page at offset %d: %w", offset, err)
 		}
 		for _, rawBookmark := range current.Bookmarks {
-			if item, isPlace := parseBookmark(rawBookmark); !isPlace {
+			if item, isItem := parseBookmark(rawBookmark); !isItem {
 				builder.SkipEntries(1)
 			} else if err := builder.AddItem(item); err != nil {
 				return savedlist.List{}, err

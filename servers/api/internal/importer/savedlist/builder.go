@@ -64,7 +64,7 @@ func (builder *Builder) BuildList(title string) List {
 	return list
 }
 
-// Key identifies the place across the lists of one provider: by its provider id, or else by its
+// Key identifies the item across the lists of one provider: by its provider id, or else by its
 // name with its position or address.
 func (item Item) Key() string {
 	if item.ProviderID != "" {

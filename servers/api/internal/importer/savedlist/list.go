@@ -1,4 +1,4 @@
-// Package savedlist defines the provider-independent form of a list of saved places.
+// Package savedlist defines the provider-independent form of a saved list.
 package savedlist
 
 import (
@@ -29,7 +29,7 @@ const (
 	ExclusionAddressOnly ExclusionReason = "address_only"
 )
 
-// Item is one saved place. Only Name is always set.
+// Item is one entry of a saved list. Only Name is always set.
 type Item struct {
 	Name       string
 	Address    string
@@ -47,7 +47,7 @@ type Item struct {
 type List struct {
 	Title string
 	Items []Item
-	// SkippedCount is the number of entries that were malformed or are not places.
+	// SkippedCount is the number of entries that were malformed or are routes or shapes.
 	SkippedCount int
 }
 

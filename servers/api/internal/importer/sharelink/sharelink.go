@@ -16,9 +16,9 @@ import (
 const maxRedirectCount = 5
 
 type hostRule struct {
-	provider    savedlist.Provider
-	isShortLink bool
-	isPlacePage bool
+	provider          savedlist.Provider
+	isShortLink       bool
+	isSingleEntryPage bool
 }
 
 // allowedHosts is matched exactly. Only the short-link hosts are ever requested.
@@ -27,21 +27,21 @@ var allowedHosts = map[string]hostRule{
 	"map.naver.com":         {provider: savedlist.ProviderNaver},
 	"m.map.naver.com":       {provider: savedlist.ProviderNaver},
 	"pages.map.naver.com":   {provider: savedlist.ProviderNaver},
-	"place.naver.com":       {provider: savedlist.ProviderNaver, isPlacePage: true},
-	"m.place.naver.com":     {provider: savedlist.ProviderNaver, isPlacePage: true},
-	"pcmap.place.naver.com": {provider: savedlist.ProviderNaver, isPlacePage: true},
+	"place.naver.com":       {provider: savedlist.ProviderNaver, isSingleEntryPage: true},
+	"m.place.naver.com":     {provider: savedlist.ProviderNaver, isSingleEntryPage: true},
+	"pcmap.place.naver.com": {provider: savedlist.ProviderNaver, isSingleEntryPage: true},
 	"kko.to":                {provider: savedlist.ProviderKakao, isShortLink: true},
 	"kko.kakao.com":         {provider: savedlist.ProviderKakao, isShortLink: true},
 	"map.kakao.com":         {provider: savedlist.ProviderKakao},
 	"m.map.kakao.com":       {provider: savedlist.ProviderKakao},
 	"applink.map.kakao.com": {provider: savedlist.ProviderKakao},
-	"place.map.kakao.com":   {provider: savedlist.ProviderKakao, isPlacePage: true},
+	"place.map.kakao.com":   {provider: savedlist.ProviderKakao, isSingleEntryPage: true},
 }
 
 var (
 	urlPattern         = regexp.MustCompile(`(?i)https?://[!#-;=?-~]+`)
 	shortPathPattern   = regexp.MustCompile(`^/[\w-]{1,64}/?$`)
-	singlePlacePattern = regexp.MustCompile(`(?i)/place[/?&]|[?&](?:pinId|itemId)=`)
+	singleEntryPattern = regexp.MustCompile(`(?i)/place[/?&]|[?&](?:pinId|itemId)=`)
 	shareCodePattern   = regexp.MustCompile(`(?i)[?&]share_code=([\w.~-]{1,200})(?:[&#]|$)`)
 	listIDPatterns     = map[savedlist.Provider]*regexp.Regexp{
 		savedlist.ProviderNaver: regexp.MustCompile(`(?i)(?:/folder/|/detail-list/|/appLink\.naver\?(?:.*&)?id=)([0-9a-f]{32})(?:[/?&#]|$)`),
@@ -126,8 +126,8 @@ func parseListURL(link *url.URL, rule hostRule) (ListReference, error) {
 		}
 		return reference, nil
 	}
-	if rule.isPlacePage || singlePlacePattern.MatchString(target) {
-		return ListReference{}, fmt.Errorf("link is to one place: %w", savedlist.ErrSinglePlaceLink)
+	if rule.isSingleEntryPage || singleEntryPattern.MatchString(target) {
+		return ListReference{}, fmt.Errorf("link is to a single entry, not a list: %w", savedlist.ErrSinglePlaceLink)
 	}
 	return ListReference{}, fmt.Errorf("link has no list id: %w", savedlist.ErrUnsupportedLink)
 }

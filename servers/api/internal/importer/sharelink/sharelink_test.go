@@ -117,7 +117,7 @@ func TestResolve_DoesNotFollowRedirectOffAllowlist(t *testing.T) {
 	}
 }
 
-func TestResolve_RecognisesSinglePlace(t *testing.T) {
+func TestResolve_RecognisesSingleEntryLink(t *testing.T) {
 	for _, shareText := range []string{
 		"https://map.naver.com/p/entry/place/1900000001",
 		"https://m.place.naver.com/restaurant/1900000001/home",
