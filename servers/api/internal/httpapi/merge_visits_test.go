@@ -126,3 +126,14 @@ func TestMerge_QueuedPositionUpdateOfRemovedVisitMovesKeptVisit(t *testing.T) {
 
 	requireRanking(t, fixture.diner, visitIDs[2], visitIDs[0])
 }
+
+func TestMerge_KeptVisitHasDishesOfBoth(t *testing.T) {
+	t.Parallel()
+	fixture := newModerationFixture(t)
+	fixture.diner.CreateVisit(fixture.duplicateID, "kalguksu")
+	fixture.diner.CreateVisit(fixture.survivorID, "mandu")
+
+	fixture.merge()
+
+	assert.Equal(t, []string{"kalguksu", "mandu"}, listOwnVisits(fixture.diner)[0].DishIds)
+}

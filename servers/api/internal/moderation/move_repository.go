@@ -34,10 +34,10 @@ var sharedVisitStatements = []statement{
 			photo_url = coalesce(kept.photo_url, removed.photo_url)
 		FROM ` + visitPairs + ` JOIN visits removed ON removed.id = pair.removed_id
 		WHERE kept.id = pair.kept_id`},
-	{"fill dishes of kept visits", `
+	{"add dishes to kept visits", `
 		INSERT INTO visit_dishes (visit_id, dish_id)
 		SELECT pair.kept_id, dish_id FROM ` + visitPairs + ` JOIN visit_dishes ON visit_id = pair.removed_id
-		WHERE NOT EXISTS (SELECT FROM visit_dishes WHERE visit_id = pair.kept_id)`},
+		ON CONFLICT DO NOTHING`},
 	{"drop deleted posts of kept visits", `
 		DELETE FROM posts USING ` + visitPairs + `
 		WHERE posts.visit_id = pair.kept_id AND posts.status = 'deleted'
