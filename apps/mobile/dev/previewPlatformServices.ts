@@ -9,6 +9,7 @@ import { showSystemNotice } from './showSystemNotice';
 const isMapAvailable = new URLSearchParams(window.location.search).get('map') !== 'unavailable';
 
 export const previewPlatformServices: Omit<PlatformServices, 'locale'> = {
+  appearance: { setColorScheme: () => {} },
   appVersion: version,
   clipboard: {
     getText: () => navigator.clipboard.readText(),

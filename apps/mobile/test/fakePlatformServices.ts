@@ -13,6 +13,7 @@ export function createFakePlatformServices(
   overrides: Partial<PlatformServices> = {},
 ): jest.MockedObjectDeep<PlatformServices> {
   return jest.mocked<PlatformServices>({
+    appearance: { setColorScheme: jest.fn() },
     appVersion: '1.0.0',
     clipboard: { getText: jest.fn().mockResolvedValue(''), setText: jest.fn() },
     directions: { openDirections: jest.fn().mockResolvedValue(undefined) },

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { usePlatformServices } from '../contexts/PlatformServicesContext';
-import type { Coordinates, LocationPermission } from '../platform/types';
+import type { Coordinates, LocationPermission, PositionOptions } from '../platform/types';
 
 export type LocateResult =
   | { status: 'located'; coordinates: Coordinates }
@@ -30,7 +30,8 @@ export function useDeviceLocation(): DeviceLocation {
   const [hasFixFailed, setHasFixFailed] = useState(false);
 
   const updatePosition = useCallback(
-    async (permissionResult: Promise<LocationPermission>): Promise<LocateResult> => {
+    async ({ canPrompt }: PositionOptions): Promise<LocateResult> => {
+      const permissionResult = canPrompt ? location.requestPermission() : location.getPermission();
       const nextPermission = await permissionResult.catch(() => 'denied' as const);
       setPermission(nextPermission);
       if (nextPermission !== 'granted') {
@@ -38,7 +39,7 @@ export function useDeviceLocation(): DeviceLocation {
         return { status: nextPermission === 'blocked' ? 'blocked' : 'denied' };
       }
       try {
-        const position = await location.getCurrentPosition();
+        const position = await location.getCurrentPosition({ canPrompt });
         setCoordinates(roundCoordinates(position));
         setHasFixFailed(false);
         return { status: 'located', coordinates: position };
@@ -51,18 +52,15 @@ export function useDeviceLocation(): DeviceLocation {
   );
 
   useEffect(() => {
-    void updatePosition(location.getPermission());
+    void updatePosition({ canPrompt: false });
     return focusManager.subscribe((isFocused) => {
       if (isFocused) {
-        void updatePosition(location.getPermission());
+        void updatePosition({ canPrompt: false });
       }
     });
-  }, [location, updatePosition]);
+  }, [updatePosition]);
 
-  const locate = useCallback(
-    () => updatePosition(location.requestPermission()),
-    [location, updatePosition],
-  );
+  const locate = useCallback(() => updatePosition({ canPrompt: true }), [updatePosition]);
 
   return { permission, coordinates, hasFixFailed, locate };
 }

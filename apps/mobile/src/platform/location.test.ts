@@ -73,11 +73,14 @@ describe('position', () => {
   });
 
   it('resolves to the coordinates of the fix', async () => {
-    expect(await locationService.getCurrentPosition()).toEqual({ lat: 37.5, lng: 127.1 });
+    expect(await locationService.getCurrentPosition({ canPrompt: false })).toEqual({
+      lat: 37.5,
+      lng: 127.1,
+    });
   });
 
   it('bounds the duration of the request and the age of the fix', async () => {
-    await locationService.getCurrentPosition();
+    await locationService.getCurrentPosition({ canPrompt: false });
 
     expect(getCurrentPosition.mock.calls[0][2]).toMatchObject({
       timeout: 10_000,
@@ -85,11 +88,19 @@ describe('position', () => {
     });
   });
 
+  it.each([true, false])("passes canPrompt %s to Android's settings dialog", async (canPrompt) => {
+    await locationService.getCurrentPosition({ canPrompt });
+
+    expect(getCurrentPosition.mock.calls[0][2]).toMatchObject({ showLocationDialog: canPrompt });
+  });
+
   it('rejects on timeout', async () => {
     getCurrentPosition.mockImplementation((_onSuccess, onError) =>
       onError({ code: 3, message: 'timed out' }),
     );
 
-    await expect(locationService.getCurrentPosition()).rejects.toThrow('code 3: timed out');
+    await expect(locationService.getCurrentPosition({ canPrompt: false })).rejects.toThrow(
+      'code 3: timed out',
+    );
   });
 });

@@ -11,7 +11,7 @@ import {
 import type { LocationPermission } from './types';
 
 /** Android reveals a denial only in the result of a request, so that result is stored. */
-const ANDROID_DENIAL_STORAGE_KEY = 'locationPermissionDenial';
+const ANDROID_DENIAL_STORAGE_KEY = 'matjjang.locationDenial';
 
 /** Android 12 and later need both in one request, and let the user grant only the coarse one. */
 const LOCATION_PERMISSIONS: Permission[] =

@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales } from 'react-native-localize';
 import { version } from '../../app.json';
@@ -13,6 +14,10 @@ import { shareText } from './share';
 import type { PlatformServices } from './types';
 
 export const nativePlatformServices: PlatformServices = {
+  appearance: {
+    setColorScheme: (scheme) =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+  },
   appVersion: version,
   clipboard: {
     getText: () => Clipboard.getString(),

@@ -60,13 +60,21 @@ export interface MapService {
 /** 'denied' can be requested again. 'blocked' can be changed only in the system settings. */
 export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocked';
 
+export interface PositionOptions {
+  /**
+   * Lets Android offer to turn location services on. Closing that dialog returns the app to the
+   * foreground, so a request made on each return must pass false or the dialog reopens endlessly.
+   */
+  canPrompt: boolean;
+}
+
 export interface LocationService {
   /** Never prompts. */
   getPermission(): Promise<LocationPermission>;
   /** Prompts unless the permission is already granted or blocked. */
   requestPermission(): Promise<LocationPermission>;
   /** Rejects when there is no permission, no fix, or on timeout. */
-  getCurrentPosition(): Promise<Coordinates>;
+  getCurrentPosition(options: PositionOptions): Promise<Coordinates>;
   openSettings(): Promise<void>;
 }
 
@@ -120,6 +128,11 @@ export interface LocaleService {
   getLanguageTags(): string[];
 }
 
+export interface AppearanceService {
+  /** Applies to what the system draws: the keyboard, pickers and Android's navigation bar. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
+}
+
 export interface SplashService {
   hide(): Promise<void>;
 }
@@ -135,6 +148,7 @@ export interface DirectionsService {
 
 /** Every capability that needs a native module. The entry point passes an implementation to App. */
 export interface PlatformServices {
+  appearance: AppearanceService;
   appVersion: string;
   clipboard: ClipboardService;
   directions: DirectionsService;
