@@ -1,25 +1,18 @@
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Image,
-  Modal,
-  ScrollView,
-  StatusBar,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { ActivityIndicator, Image, Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../contexts/ThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useBannerHeight } from '../navigation/BannerLayout';
 import { resolveMediaUrl } from '../services/mediaUrl';
 import { spacing } from '../theme/layout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-const MAX_ZOOM_SCALE = 4;
+import { ZoomableView } from './ZoomableView';
 
 interface PhotoViewerProps {
   /** The viewer is open while this is set. */
@@ -39,8 +32,8 @@ function PhotoModal({ photoUrl, caption, onClose }: PhotoViewerProps & { photoUr
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const closeButtonTop = insets.top + useBannerHeight() + spacing.sm;
-  const { width, height } = useWindowDimensions();
-  const [hasFailed, setHasFailed] = useState(false);
+  const { colors } = useTheme();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
 
   return (
     <Modal
@@ -51,27 +44,31 @@ function PhotoModal({ photoUrl, caption, onClose }: PhotoViewerProps & { photoUr
       onRequestClose={onClose}
     >
       <StatusBar barStyle="light-content" />
-      <View style={styles.backdrop} onAccessibilityEscape={onClose}>
-        {hasFailed ? (
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.backdrop} onAccessibilityEscape={onClose}>
+        {status === 'loading' && (
+          <ActivityIndicator
+            aria-label={t('loading')}
+            color={colors.onPhoto}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {status === 'failed' ? (
           <Text color="onPhoto" align="center" role="alert">
             {t('photo.loadFailed')}
           </Text>
         ) : (
-          <ScrollView
-            maximumZoomScale={MAX_ZOOM_SCALE}
-            centerContent
-            showsVerticalScrollIndicator={false}
-            showsHorizontalScrollIndicator={false}
-          >
+          <ZoomableView onDismiss={onClose}>
             <Image
               accessible
               aria-label={t('photo.label')}
               source={{ uri: resolveMediaUrl(photoUrl) }}
               resizeMode="contain"
-              onError={() => setHasFailed(true)}
-              style={{ width, height }}
+              onLoad={() => setStatus('loaded')}
+              onError={() => setStatus('failed')}
+              style={StyleSheet.absoluteFill}
             />
-          </ScrollView>
+          </ZoomableView>
         )}
         <IconButton
           icon={faXmark}
@@ -87,7 +84,7 @@ function PhotoModal({ photoUrl, caption, onClose }: PhotoViewerProps & { photoUr
             </Text>
           </View>
         ) : null}
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
