@@ -29,6 +29,10 @@ const getQueueContents = () => dataLayer.mutationQueue.contents.getState();
 const countComparisonRequests = () =>
   mockServer.history.post.filter(({ url }) => url === '/comparisons').length;
 
+async function readStorage(): Promise<string> {
+  return JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
+}
+
 function fetchVisits(queryFn: () => Promise<unknown>): Promise<void> {
   return dataLayer.queryClient.prefetchQuery({ queryKey: queryKeys.visits, queryFn, staleTime: 0 });
 }
@@ -91,9 +95,30 @@ describe('the cache', () => {
     await signOut();
     await advanceTime();
 
-    const storedValues = await AsyncStorage.getMany(await AsyncStorage.getAllKeys());
     expect(getCachedVisits()).toBeUndefined();
-    expect(JSON.stringify(storedValues)).not.toContain('visit-a');
+    expect(await readStorage()).not.toContain('visit-a');
+  });
+
+  it('is erased on sign-out while a throttled write is pending', async () => {
+    dataLayer.queryClient.setQueryData(queryKeys.favourites, []);
+    await jest.advanceTimersByTimeAsync(100);
+    dataLayer.queryClient.setQueryData(queryKeys.visits, VISITS);
+
+    await signOut();
+    await advanceTime();
+
+    expect(await readStorage()).not.toContain('visit-a');
+  });
+
+  it('is not rewritten when a query that is not persisted changes', async () => {
+    dataLayer.queryClient.setQueryData(queryKeys.visits, VISITS);
+    await advanceTime();
+    const expected = await readStorage();
+
+    dataLayer.queryClient.setQueryData(queryKeys.feed, ['post']);
+    await advanceTime();
+
+    expect(await readStorage()).toBe(expected);
   });
 
   it('is not restored for another user', async () => {

@@ -4,7 +4,7 @@ import { monitorConnectivity } from './connectivity';
 import { MutationQueue } from './mutationQueue';
 import { createQueryClient } from './queryClient';
 import { invalidateRankingQueries, queryKeys } from './queryKeys';
-import { createQueryPersistence } from './queryPersistence';
+import { createQueryPersistence, subscribeToPersistedData } from './queryPersistence';
 import type { QueuedPositionUpdate } from './queuedMutation';
 import { getUserId, restoreSession, sessionStore } from './session';
 
@@ -39,22 +39,20 @@ export async function startDataLayer(): Promise<DataLayer> {
   await restoreSession();
   let userId = getUserId();
   await Promise.all([persistence.restore(userId), mutationQueue.setUser(userId)]);
-  let stopPersisting = persistence.subscribe(userId);
 
   function switchUser(nextUserId: string | null): void {
     const wasGuest = userId === null;
     userId = nextUserId;
-    stopPersisting();
     void mutationQueue.setUser(userId).then(() => mutationQueue.flush());
     if (wasGuest) {
       // A guest's data is public, so it stays on screen until the user's own replaces it.
       void queryClient.cancelQueries().then(() => queryClient.invalidateQueries());
     } else {
-      void persistence.remove();
       queryClient.getMutationCache().clear();
       void queryClient.resetQueries();
     }
-    stopPersisting = persistence.subscribe(userId);
+    // Writes are throttled, so this also supersedes a pending write of the previous user's data.
+    persistence.save(userId);
   }
 
   function flushIf(condition: boolean): void {
@@ -77,6 +75,7 @@ export async function startDataLayer(): Promise<DataLayer> {
         void invalidateRankingQueries(queryClient);
       }
     }),
+    subscribeToPersistedData(queryClient, () => persistence.save(userId)),
     releaseUpdatesAfterRefetch(queryClient, mutationQueue),
     onlineManager.subscribe(flushIf),
     focusManager.subscribe(flushIf),
@@ -87,7 +86,6 @@ export async function startDataLayer(): Promise<DataLayer> {
   function stop(): void {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     appStateSubscription.remove();
-    stopPersisting();
     void mutationQueue.setUser(null);
     queryClient.clear();
   }

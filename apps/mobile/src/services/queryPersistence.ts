@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { hashKey, type Query, type QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
@@ -48,9 +48,8 @@ function serializeClient(client: PersistedClient): string {
 export interface QueryPersistence {
   /** Loads the stored cache if it belongs to `userId`, and discards it otherwise. */
   restore(userId: string | null): Promise<void>;
-  /** Saves each later change as belonging to `userId`, until the returned function is called. */
-  subscribe(userId: string | null): () => void;
-  remove(): Promise<void>;
+  /** Replaces the stored cache with the current one, as belonging to `userId`. */
+  save(userId: string | null): void;
 }
 
 export function createQueryPersistence(queryClient: QueryClient): QueryPersistence {
@@ -74,9 +73,24 @@ export function createQueryPersistence(queryClient: QueryClient): QueryPersisten
     async restore(userId) {
       await persistQueryClientRestore(createOptions(userId)).catch(logStorageFailure);
     },
-    subscribe: (userId) => persistQueryClientSubscribe(createOptions(userId)),
-    async remove() {
-      await Promise.resolve(persister.removeClient()).catch(logStorageFailure);
+    save(userId) {
+      persistQueryClientSave(createOptions(userId)).catch(logStorageFailure);
     },
   };
+}
+
+/** Calls `listener` when a persisted query gets new data. Returns a function that unsubscribes. */
+export function subscribeToPersistedData(
+  queryClient: QueryClient,
+  listener: () => void,
+): () => void {
+  return queryClient.getQueryCache().subscribe((event) => {
+    if (
+      event.type === 'updated' &&
+      event.action.type === 'success' &&
+      shouldDehydrateQuery(event.query)
+    ) {
+      listener();
+    }
+  });
 }
