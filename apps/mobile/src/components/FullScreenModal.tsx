@@ -6,6 +6,7 @@ import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useBannerHeight } from '../navigation/BannerLayout';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
+import { ToastHost } from './Toast/ToastHost';
 
 export interface FullScreenModalProps {
   isOpen: boolean;
@@ -40,6 +41,8 @@ export function FullScreenModal({
         >
           {children}
         </Screen>
+        {/* A native modal covers the app's ToastHost. The latest mounted host shows the toasts. */}
+        {isOpen && <ToastHost />}
       </View>
     </Modal>
   );

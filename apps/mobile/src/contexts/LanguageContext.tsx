@@ -3,10 +3,12 @@ import {
   useContext,
   useLayoutEffect,
   useMemo,
+  useSyncExternalStore,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { AppState } from 'react-native';
 
 import { useStoredOption } from '../hooks/useStoredOption';
 import { i18n, selectLanguage, type Language } from '../locales/i18n';
@@ -23,9 +25,18 @@ interface LanguageContextValue {
 
 const LanguageContext = createContext<LanguageContextValue | null>(null);
 
+/** The phone's language can change only while the app is in the background. */
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
 /** Renders nothing until the stored preference is read, so that the first frame has the right language. */
 export function LanguageProvider({ children }: PropsWithChildren): ReactElement {
   const { locale } = usePlatformServices();
+  const systemLanguage = useSyncExternalStore(subscribeToAppState, () =>
+    selectLanguage(locale.getLanguageTags()),
+  );
   const [languagePreference, setLanguagePreference] = useStoredOption(
     'matjjang.language',
     LANGUAGE_PREFERENCES,
@@ -36,12 +47,9 @@ export function LanguageProvider({ children }: PropsWithChildren): ReactElement 
     if (!languagePreference) {
       return null;
     }
-    const language =
-      languagePreference === 'system'
-        ? selectLanguage(locale.getLanguageTags())
-        : languagePreference;
+    const language = languagePreference === 'system' ? systemLanguage : languagePreference;
     return { language, languagePreference, setLanguagePreference };
-  }, [locale, languagePreference, setLanguagePreference]);
+  }, [systemLanguage, languagePreference, setLanguagePreference]);
 
   useLayoutEffect(() => {
     if (contextValue) {

@@ -33,6 +33,7 @@ import { TwinsScreen } from '../screens/Twins/TwinsScreen';
 import { UnrankedQueueScreen } from '../screens/UnrankedQueue/UnrankedQueueScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
+import { useUserNavigationKey } from './useUserNavigationKey';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -43,44 +44,48 @@ const TASK_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function RootNavigator(): ReactElement {
+  const navigationKey = useUserNavigationKey();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="NeighbourhoodPicker" component={NeighbourhoodPickerScreen} />
-      <Stack.Screen name="Browse" component={BrowseScreen} />
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="AddRestaurant" component={AddRestaurantScreen} />
-      <Stack.Screen name="RestaurantDetail" component={RestaurantDetailScreen} />
-      <Stack.Screen name="Register" component={RegisterScreen} />
-      <Stack.Screen name="Compare" component={CompareScreen} options={TASK_OPTIONS} />
-      <Stack.Screen
-        name="RankResult"
-        component={RankResultScreen}
-        options={{ animation: 'fade', gestureEnabled: false }}
-      />
-      <Stack.Screen name="EditVisit" component={EditVisitScreen} />
-      <Stack.Screen name="ImportSource" component={ImportSourceScreen} />
-      <Stack.Screen name="ImportInput" component={ImportInputScreen} />
-      <Stack.Screen name="ImportJob" component={ImportJobScreen} />
-      <Stack.Screen name="UnrankedQueue" component={UnrankedQueueScreen} />
-      <Stack.Screen name="Twins" component={TwinsScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="Badges" component={BadgesScreen} />
-      <Stack.Screen name="FollowList" component={FollowListScreen} />
-      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} options={TASK_OPTIONS} />
       <Stack.Screen
         name="Onboarding"
         component={OnboardingScreen}
         options={{ gestureEnabled: false }}
       />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
-      <Stack.Screen name="Licences" component={LicencesScreen} />
-      <Stack.Screen name="Moderation" component={ModerationScreen} />
-      <Stack.Screen name="MergePreview" component={MergePreviewScreen} />
-      <Stack.Screen name="CorrectRestaurant" component={CorrectRestaurantScreen} />
+      <Stack.Group navigationKey={navigationKey}>
+        <Stack.Screen name="NeighbourhoodPicker" component={NeighbourhoodPickerScreen} />
+        <Stack.Screen name="Browse" component={BrowseScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="AddRestaurant" component={AddRestaurantScreen} />
+        <Stack.Screen name="RestaurantDetail" component={RestaurantDetailScreen} />
+        <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} options={TASK_OPTIONS} />
+        <Stack.Screen
+          name="RankResult"
+          component={RankResultScreen}
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
+        <Stack.Screen name="EditVisit" component={EditVisitScreen} />
+        <Stack.Screen name="ImportSource" component={ImportSourceScreen} />
+        <Stack.Screen name="ImportInput" component={ImportInputScreen} />
+        <Stack.Screen name="ImportJob" component={ImportJobScreen} />
+        <Stack.Screen name="UnrankedQueue" component={UnrankedQueueScreen} />
+        <Stack.Screen name="Twins" component={TwinsScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="Badges" component={BadgesScreen} />
+        <Stack.Screen name="FollowList" component={FollowListScreen} />
+        <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="CommunityRules" component={CommunityRulesScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="MergePreview" component={MergePreviewScreen} />
+        <Stack.Screen name="CorrectRestaurant" component={CorrectRestaurantScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

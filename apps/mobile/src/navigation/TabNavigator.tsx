@@ -8,19 +8,24 @@ import { MeScreen } from '../screens/Me/MeScreen';
 import { MyRankingScreen } from '../screens/MyRanking/MyRankingScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { useUserNavigationKey } from './useUserNavigationKey';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator(): ReactElement {
+  const navigationKey = useUserNavigationKey();
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="MyRanking" component={MyRankingScreen} />
-      <Tab.Screen name="Feed" component={FeedScreen} />
-      <Tab.Screen name="Me" component={MeScreen} />
+      <Tab.Group navigationKey={navigationKey}>
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="MyRanking" component={MyRankingScreen} />
+        <Tab.Screen name="Feed" component={FeedScreen} />
+        <Tab.Screen name="Me" component={MeScreen} />
+      </Tab.Group>
     </Tab.Navigator>
   );
 }

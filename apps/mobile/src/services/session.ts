@@ -14,13 +14,22 @@ interface SessionState {
   session: Session | null;
   /** Why the previous session ended. Null while signed in, and after a restart. */
   endReason: SessionEndReason | null;
+  /** The user whose screens are open. A session that the server ends leaves them open. */
+  screenOwnerId: string | null;
+  /** Counts the sign-ins that replaced `screenOwnerId` with another user. */
+  userChangeCount: number;
 }
 
 export const SESSION_STORAGE_KEY = 'matjjang.session';
 
 const storedSession = createStoredValue<Session>(SESSION_STORAGE_KEY, 1);
 
-export const sessionStore = createStore<SessionState>(() => ({ session: null, endReason: null }));
+export const sessionStore = createStore<SessionState>(() => ({
+  session: null,
+  endReason: null,
+  screenOwnerId: null,
+  userChangeCount: 0,
+}));
 
 export function getSession(): Session | null {
   return sessionStore.getState().session;
@@ -32,11 +41,18 @@ export function getUserId(): string | null {
 
 export async function restoreSession(): Promise<void> {
   const session = await storedSession.read().catch(logStorageFailure);
-  sessionStore.setState({ session, endReason: null });
+  sessionStore.setState({ session, endReason: null, screenOwnerId: session?.account.id ?? null });
 }
 
 export async function saveSession(session: Session): Promise<void> {
-  sessionStore.setState({ session, endReason: null });
+  const userId = session.account.id;
+  sessionStore.setState(({ screenOwnerId, userChangeCount }) => ({
+    session,
+    endReason: null,
+    screenOwnerId: userId,
+    userChangeCount:
+      screenOwnerId === null || screenOwnerId === userId ? userChangeCount : userChangeCount + 1,
+  }));
   await storedSession.write(session).catch(logStorageFailure);
 }
 
@@ -49,6 +65,10 @@ export async function saveAccount(account: Account): Promise<void> {
 }
 
 export async function endSession(endReason: SessionEndReason): Promise<void> {
-  sessionStore.setState({ session: null, endReason });
+  sessionStore.setState(({ screenOwnerId }) => ({
+    session: null,
+    endReason,
+    screenOwnerId: endReason === 'signedOut' ? null : screenOwnerId,
+  }));
   await storedSession.remove().catch(logStorageFailure);
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useBannerHeight } from '../../navigation/BannerLayout';
 import { spacing } from '../../theme/layout';
 import type { ToastOptions } from './showToast';
 import { ToastCard } from './ToastCard';
@@ -14,6 +15,7 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const bannerHeight = useBannerHeight();
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={insets.top + bannerHeight + spacing.sm} />;
 }
