@@ -4,8 +4,10 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"image"
 	"io"
 	"io/fs"
+	"runtime/debug"
 
 	"github.com/google/uuid"
 
@@ -34,20 +36,7 @@ func (service *Service) StorePhoto(ctx context.Context, userID uuid.UUID, upload
 	if err := copyUpload(content, upload); err != nil {
 		return "", err
 	}
-	pixelCount, err := readPixelCount(content.NewReader())
-	if err != nil {
-		return "", err
-	}
-
-	decodeSemaphore := service.smallDecodeSemaphore
-	if pixelCount > maxSmallPixelCount {
-		decodeSemaphore = service.largeDecodeSemaphore
-	}
-	if err := decodeSemaphore.Acquire(ctx, 1); err != nil {
-		return "", fmt.Errorf("wait to decode photo: %w", err)
-	}
-	defer decodeSemaphore.Release(1)
-	decoded, err := decodePhoto(content.NewReader())
+	decoded, err := service.decodeWithinLimits(ctx, content)
 	if err != nil {
 		return "", err
 	}
@@ -61,6 +50,28 @@ func (service *Service) StorePhoto(ctx context.Context, userID uuid.UUID, upload
 		return "", newUnwritableError(err)
 	}
 	return urlPrefix + fileName, nil
+}
+
+// decodeWithinLimits checks the header first, so that a refusal never waits for another photo.
+func (service *Service) decodeWithinLimits(ctx context.Context, content *spool.File) (image.Image, error) {
+	pixelCount, err := readPixelCount(content.NewReader())
+	if err != nil {
+		return nil, err
+	}
+	isLarge := pixelCount > maxSmallPixelCount
+	decodeSemaphore := service.smallDecodeSemaphore
+	if isLarge {
+		decodeSemaphore = service.largeDecodeSemaphore
+	}
+	if err := decodeSemaphore.Acquire(ctx, 1); err != nil {
+		return nil, fmt.Errorf("wait to decode photo: %w", err)
+	}
+	defer decodeSemaphore.Release(1)
+	if isLarge {
+		// Otherwise the collector lets the next large photo double the heap.
+		defer debug.FreeOSMemory()
+	}
+	return decodePhoto(content.NewReader())
 }
 
 func copyUpload(target *spool.File, upload io.Reader) error {
