@@ -30,7 +30,13 @@ func CreateEmpty(t testing.TB, options ...string) string {
 // Open returns a migrated database that is dropped after the test.
 func Open(t testing.TB, options ...string) *database.DB {
 	t.Helper()
-	db, err := database.Open(CreateEmpty(t, options...), maxConnections)
+	return OpenURL(t, CreateEmpty(t, options...))
+}
+
+// OpenURL migrates the database at databaseURL, and closes the connections after the test.
+func OpenURL(t testing.TB, databaseURL string) *database.DB {
+	t.Helper()
+	db, err := database.Open(databaseURL, maxConnections)
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, db.Close()) })
 	require.NoError(t, db.Migrate(t.Context()))
