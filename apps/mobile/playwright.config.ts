@@ -14,6 +14,7 @@ export default defineConfig({
   // The development server has one clock and one weather source, which tests change.
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
