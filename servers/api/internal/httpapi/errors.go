@@ -31,7 +31,7 @@ var statusByKind = map[apperror.Kind]int{
 // abortWithError sends err's code and message if it has them. Other errors reach only the log.
 func abortWithError(c *gin.Context, err error) {
 	_ = c.Error(err)
-	if errors.Is(err, context.Canceled) {
+	if errors.Is(c.Request.Context().Err(), context.Canceled) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}

@@ -42,7 +42,6 @@ type Services struct {
 
 // handlers implements openapi.StrictServerInterface, in one file per resource.
 type handlers struct {
-	openapi.StrictServerInterface
 	Services
 	db *database.DB
 }

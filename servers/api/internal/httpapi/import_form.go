@@ -13,7 +13,7 @@ import (
 	"matjjang.app/api/internal/httpapi/openapi"
 	"matjjang.app/api/internal/importer"
 	"matjjang.app/api/internal/importer/savedlist"
-	"matjjang.app/api/internal/importer/spool"
+	"matjjang.app/api/internal/spool"
 )
 
 const maxImportSourceBytes = 100

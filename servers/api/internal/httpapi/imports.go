@@ -7,7 +7,7 @@ import (
 
 	"matjjang.app/api/internal/httpapi/openapi"
 	"matjjang.app/api/internal/importer"
-	"matjjang.app/api/internal/importer/spool"
+	"matjjang.app/api/internal/spool"
 )
 
 func (h handlers) CreateImport(ctx context.Context, request openapi.CreateImportRequestObject) (openapi.CreateImportResponseObject, error) {

@@ -10,7 +10,7 @@ import (
 	"matjjang.app/api/internal/importer/naver"
 	"matjjang.app/api/internal/importer/savedlist"
 	"matjjang.app/api/internal/importer/sharelink"
-	"matjjang.app/api/internal/importer/spool"
+	"matjjang.app/api/internal/spool"
 )
 
 // readList returns the list in the job's input and its real provider, which may differ from job.Source.

@@ -15,7 +15,7 @@ type File struct {
 
 // Create returns an empty File in the system's temporary directory.
 func Create() (*File, error) {
-	file, err := os.CreateTemp("", "matjjang-import-")
+	file, err := os.CreateTemp("", "matjjang-upload-")
 	if err != nil {
 		return nil, fmt.Errorf("create spool file: %w", err)
 	}
