@@ -55,18 +55,23 @@ CREATE TABLE blocks (
 
 CREATE INDEX blocks_blocked ON blocks (blocked_id, blocker_id);
 
--- visible_users omits deleted and suspended users, and those with a block in either direction.
--- A guest's viewer_id is the nil UUID. The planner inlines the function into its caller.
+CREATE INDEX users_inactive ON users (id) WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL;
+
+-- hidden_users returns the deleted and the suspended users, and those with a block in either direction.
+-- A guest's viewer_id is the nil UUID. The planner inlines this function and the next into their callers.
+-- +goose StatementBegin
+CREATE FUNCTION hidden_users(viewer_id uuid) RETURNS TABLE (hidden_id uuid) LANGUAGE sql STABLE AS $$
+    SELECT id FROM users WHERE deleted_at IS NOT NULL OR suspended_at IS NOT NULL
+    UNION ALL
+    SELECT blocked_id FROM blocks WHERE blocker_id = viewer_id
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = viewer_id
+$$;
+-- +goose StatementEnd
+
 -- +goose StatementBegin
 CREATE FUNCTION visible_users(viewer_id uuid) RETURNS SETOF users LANGUAGE sql STABLE AS $$
-    SELECT * FROM users
-    WHERE deleted_at IS NULL
-      AND suspended_at IS NULL
-      AND id NOT IN (
-          SELECT blocked_id FROM blocks WHERE blocker_id = viewer_id
-          UNION ALL
-          SELECT blocker_id FROM blocks WHERE blocked_id = viewer_id
-      )
+    SELECT * FROM users WHERE NOT EXISTS (SELECT FROM hidden_users(viewer_id) WHERE hidden_id = users.id)
 $$;
 -- +goose StatementEnd
 

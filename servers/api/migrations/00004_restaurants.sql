@@ -30,6 +30,9 @@ CREATE TABLE restaurants (
     created_at       timestamptz NOT NULL
 );
 
+-- An index-only scan reads every table page that changed since the last vacuum, so vacuum early.
+ALTER TABLE restaurants SET (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
+
 -- list_bigrams returns each pair of adjacent characters. Unlike pg_trgm, it does not depend on LC_CTYPE.
 -- +goose StatementBegin
 CREATE FUNCTION list_bigrams(source text) RETURNS text[]
@@ -45,19 +48,25 @@ END
 $$;
 -- +goose StatementEnd
 
--- The included columns let the nearby search read this index alone.
-CREATE INDEX restaurants_position ON restaurants (lat, lng)
-    INCLUDE (id, search_name, dish_ids, is_public, merged_into, is_closed, is_eligible, elo, ranker_count);
+CREATE INDEX restaurants_position ON restaurants (lat, lng);
 CREATE INDEX restaurants_neighbourhood_rank ON restaurants (neighbourhood_id, elo DESC, ranker_count DESC, id)
-    INCLUDE (lat, lng, category) WHERE is_eligible;
+    INCLUDE (lat, lng, category, name) WHERE is_eligible;
 CREATE INDEX restaurants_overall_rank ON restaurants (elo DESC)
     INCLUDE (id, lat, lng, category, neighbourhood_id, search_name, dish_ids, is_closed, is_eligible, ranker_count)
     WHERE is_eligible;
 CREATE INDEX restaurants_ranked_neighbourhood ON restaurants (neighbourhood_id) WHERE ranker_count > 0;
--- The terms are a name's bigrams and its single characters.
+-- Latitude is cut into strips of 1/200 degree (556 m), so that a search reads one longitude interval
+-- per strip instead of every restaurant at its latitude. The Go package catalog uses the same factor.
+CREATE INDEX restaurants_nearby ON restaurants (floor(lat * 200), lng)
+    INCLUDE (lat, elo, ranker_count, id, category, dish_ids) WHERE is_eligible;
+CREATE INDEX restaurants_nearby_search ON restaurants (floor(lat * 200), lng)
+    INCLUDE (lat, elo, ranker_count, id, is_closed, is_eligible, search_name, dish_ids) WHERE is_public AND merged_into IS NULL;
+-- The terms are a name's bigrams and its single characters. Each lookup scans the pending list, so it is short.
 CREATE INDEX restaurants_name_search ON restaurants
-    USING gin ((list_bigrams(search_name) || string_to_array(search_name, NULL))) WHERE is_public AND merged_into IS NULL;
-CREATE INDEX restaurants_dish_search ON restaurants USING gin (dish_ids) WHERE is_public AND merged_into IS NULL;
+    USING gin ((list_bigrams(search_name) || string_to_array(search_name, NULL)))
+    WITH (gin_pending_list_limit = 64) WHERE is_public AND merged_into IS NULL;
+CREATE INDEX restaurants_dish_search ON restaurants USING gin (dish_ids)
+    WITH (gin_pending_list_limit = 64) WHERE is_public AND merged_into IS NULL;
 CREATE INDEX restaurants_category_rank ON restaurants (city, category, elo DESC, ranker_count DESC, id)
     WHERE is_eligible;
 CREATE INDEX restaurants_creator ON restaurants (created_by, created_at);

@@ -6,6 +6,8 @@ CREATE TABLE visits (
     restaurant_id uuid NOT NULL REFERENCES restaurants,
     status        text NOT NULL CHECK (status IN ('unranked', 'ranked', 'removed')),
     position      integer CHECK (position >= 1),
+    -- top_position is the indexed part of position. It changes in at most 11 rows of a renumbering.
+    top_position  integer GENERATED ALWAYS AS (CASE WHEN position <= 10 THEN position END) STORED,
     note          text NOT NULL DEFAULT '' CHECK (char_length(note) <= 300),
     photo_url     text,
     -- memo comes from an import and is never published.
@@ -14,10 +16,12 @@ CREATE TABLE visits (
     merged_into   uuid,
     created_at    timestamptz NOT NULL,
     CHECK ((status = 'ranked') = (position IS NOT NULL))
-) WITH (fillfactor = 80);
+) WITH (fillfactor = 80, autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
 
 CREATE UNIQUE INDEX visits_active ON visits (user_id, restaurant_id) WHERE status <> 'removed';
-CREATE INDEX visits_user ON visits (user_id);
+CREATE INDEX visits_user ON visits (user_id, status);
+CREATE INDEX visits_top ON visits (user_id, top_position) INCLUDE (restaurant_id) WHERE top_position IS NOT NULL;
+CREATE INDEX visits_photo ON visits (user_id, restaurant_id) INCLUDE (photo_url) WHERE photo_url IS NOT NULL AND status <> 'removed';
 CREATE INDEX visits_restaurant ON visits (restaurant_id, user_id);
 
 CREATE TABLE comparisons (

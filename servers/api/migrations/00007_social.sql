@@ -7,7 +7,7 @@ CREATE TABLE follows (
     CHECK (follower_id <> followee_id)
 );
 
-CREATE INDEX follows_followee ON follows (followee_id, created_at);
+CREATE INDEX follows_followee ON follows (followee_id, created_at, follower_id);
 
 CREATE TABLE similarities (
     user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -25,15 +25,17 @@ CREATE INDEX similarities_other ON similarities (other_id);
 -- loved_visits returns, for each of the viewer's best ten similar users, the visits that are both
 -- in that user's top ten and in the upper half of that user's ranking.
 -- +goose StatementBegin
-CREATE FUNCTION loved_visits(viewer_id uuid) RETURNS SETOF visits LANGUAGE sql STABLE AS $$
-    SELECT visit.*
+CREATE FUNCTION loved_visits(viewer_id uuid) RETURNS TABLE (restaurant_id uuid, top_position integer) LANGUAGE sql STABLE AS $$
+    SELECT visit.restaurant_id, visit.top_position
     FROM (
-        SELECT other_id FROM similarities JOIN visible_users(viewer_id) other ON other.id = other_id
-        WHERE user_id = viewer_id ORDER BY rank LIMIT 10
+        SELECT other_id FROM similarities
+        WHERE user_id = viewer_id AND NOT EXISTS (SELECT FROM hidden_users(viewer_id) WHERE hidden_id = other_id)
+        ORDER BY rank LIMIT 10
     ) similar_user
     JOIN visits visit ON visit.user_id = similar_user.other_id
-    WHERE visit.status = 'ranked' AND visit.position <= 10 AND EXISTS (
-        SELECT FROM visits later WHERE later.user_id = visit.user_id AND later.position >= 2 * visit.position - 1
+    WHERE visit.top_position IS NOT NULL AND EXISTS (
+        SELECT FROM visits other WHERE other.user_id = visit.user_id AND other.status = 'ranked'
+        OFFSET 2 * visit.top_position - 2
     )
 $$;
 -- +goose StatementEnd
@@ -64,18 +66,19 @@ CREATE TABLE posts (
     like_count    integer NOT NULL DEFAULT 0,
     status        text NOT NULL DEFAULT 'visible' CHECK (status IN ('visible', 'hidden', 'deleted')),
     created_at    timestamptz NOT NULL
-);
+) WITH (autovacuum_vacuum_scale_factor = 0.002, autovacuum_vacuum_insert_scale_factor = 0.002);
 
-CREATE INDEX posts_user ON posts (user_id, created_at DESC, id DESC) INCLUDE (status);
+CREATE INDEX posts_user ON posts (user_id, created_at DESC, id DESC) INCLUDE (status, visit_id);
 CREATE INDEX posts_created_at ON posts (created_at);
-CREATE INDEX posts_restaurant ON posts (restaurant_id, created_at DESC, id DESC);
-CREATE INDEX posts_restaurant_photo ON posts (restaurant_id, created_at DESC) WHERE photo_url IS NOT NULL;
+CREATE INDEX posts_restaurant ON posts (restaurant_id, created_at DESC, id DESC) INCLUDE (user_id, status);
+CREATE INDEX posts_restaurant_photo ON posts (restaurant_id, created_at DESC)
+    INCLUDE (user_id, photo_url) WHERE photo_url IS NOT NULL AND status = 'visible';
 
--- visible_posts omits hidden posts and those whose author is not in visible_users.
+-- visible_posts omits hidden posts and those whose author is in hidden_users.
 -- +goose StatementBegin
 CREATE FUNCTION visible_posts(viewer_id uuid) RETURNS SETOF posts LANGUAGE sql STABLE AS $$
-    SELECT posts.* FROM posts JOIN visible_users(viewer_id) author ON author.id = posts.user_id
-    WHERE posts.status = 'visible'
+    SELECT * FROM posts
+    WHERE status = 'visible' AND NOT EXISTS (SELECT FROM hidden_users(viewer_id) WHERE hidden_id = posts.user_id)
 $$;
 -- +goose StatementEnd
 

@@ -68,7 +68,8 @@ const summariesQuery = `
 				AND (rival.elo, rival.ranker_count, restaurant.id) > (restaurant.elo, restaurant.ranker_count, rival.id)
 		) END AS neighbourhood_rank,
 		coalesce(
-			(SELECT photo_url FROM visits WHERE user_id = @viewerID AND restaurant_id = restaurant.id AND status <> 'removed'),
+			(SELECT photo_url FROM visits
+				WHERE user_id = @viewerID AND restaurant_id = restaurant.id AND photo_url IS NOT NULL AND status <> 'removed'),
 			(SELECT photo_url FROM visible_posts(@viewerID) WHERE restaurant_id = restaurant.id AND photo_url IS NOT NULL
 				ORDER BY created_at DESC LIMIT 1)
 		) AS photo_url

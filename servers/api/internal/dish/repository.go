@@ -52,21 +52,45 @@ func (repository repository) listTags(ctx context.Context, restaurantID uuid.UUI
 	return tags, nil
 }
 
-func (repository repository) replaceVisitDishes(ctx context.Context, visitID uuid.UUID, dishIDs []string) error {
-	session := repository.db.Session(ctx)
-	if err := session.Exec("DELETE FROM visit_dishes WHERE visit_id = ?", visitID).Error; err != nil {
-		return fmt.Errorf("delete dishes of visit %s: %w", visitID, err)
+// votesQuery selects the chosen dishes that count towards tags.
+// A visit that a merge removed still counts, because its user did not withdraw it.
+const votesQuery = `
+	SELECT visit.id AS visit_id, visit.restaurant_id, visit.user_id, choice.dish_id
+	FROM visits visit JOIN visit_dishes choice ON choice.visit_id = visit.id
+	WHERE visit.status <> 'removed' OR visit.merged_into IS NOT NULL`
+
+// replaceVisitDishesQuery changes each count by one, since a recount would read every visit to the restaurant.
+const replaceVisitDishesQuery = `
+	WITH other_votes AS (
+		SELECT dish_id FROM (` + votesQuery + `) vote
+		WHERE restaurant_id = @restaurantID AND user_id = (SELECT user_id FROM visits WHERE id = @visitID) AND visit_id <> @visitID
+	), added AS (
+		INSERT INTO visit_dishes (visit_id, dish_id) SELECT @visitID, unnest(CAST(@dishIDs AS text[]))
+		ON CONFLICT DO NOTHING RETURNING dish_id
+	), removed AS (
+		DELETE FROM visit_dishes WHERE visit_id = @visitID AND dish_id <> ALL(@dishIDs) RETURNING dish_id
+	), withdrawn AS (
+		SELECT dish_id FROM removed EXCEPT SELECT dish_id FROM other_votes
+	), incremented AS (
+		INSERT INTO dish_tags (restaurant_id, dish_id, count)
+		SELECT @restaurantID, dish_id, 1 FROM added WHERE dish_id NOT IN (SELECT dish_id FROM other_votes)
+		ON CONFLICT (restaurant_id, dish_id) DO UPDATE SET count = dish_tags.count + 1
+	), decremented AS (
+		UPDATE dish_tags SET count = count - 1
+		WHERE restaurant_id = @restaurantID AND dish_id IN (SELECT dish_id FROM withdrawn) AND count > 1
+	)
+	DELETE FROM dish_tags WHERE restaurant_id = @restaurantID AND dish_id IN (SELECT dish_id FROM withdrawn) AND count = 1`
+
+func (repository repository) replaceVisitDishes(ctx context.Context, visitID, restaurantID uuid.UUID, dishIDs []string) error {
+	// A nil array would be NULL.
+	arguments := map[string]any{"visitID": visitID, "restaurantID": restaurantID, "dishIDs": append(pq.StringArray{}, dishIDs...)}
+	if err := repository.db.Session(ctx).Exec(replaceVisitDishesQuery, arguments).Error; err != nil {
+		return fmt.Errorf("replace dishes of visit %s: %w", visitID, err)
 	}
-	err := session.Exec(`
-		INSERT INTO visit_dishes (visit_id, dish_id) SELECT ?, unnest(?::text[])
-		ON CONFLICT DO NOTHING`, visitID, pq.Array(dishIDs)).Error
-	if err != nil {
-		return fmt.Errorf("insert dishes of visit %s: %w", visitID, err)
-	}
-	return nil
+	return repository.copyTags(ctx, restaurantID)
 }
 
-// lockRestaurants serialises recounts, so that each one sees the visits of those before it.
+// lockRestaurants serialises changes of tags, so that each one sees those before it.
 func (repository repository) lockRestaurants(ctx context.Context, restaurantIDs []uuid.UUID) ([]restaurantRow, error) {
 	var rows []restaurantRow
 	err := repository.db.Session(ctx).Raw(`
@@ -78,13 +102,10 @@ func (repository repository) lockRestaurants(ctx context.Context, restaurantIDs 
 	return rows, nil
 }
 
-// A visit that a merge removed still counts, because its user did not withdraw it.
 const insertTagsQuery = `
 	INSERT INTO dish_tags (restaurant_id, dish_id, count)
 	SELECT restaurant_id, dish_id, count(*) FROM (
-		SELECT DISTINCT visit.restaurant_id, choice.dish_id, visit.user_id
-		FROM visits visit JOIN visit_dishes choice ON choice.visit_id = visit.id
-		WHERE visit.restaurant_id = ANY(@restaurantIDs) AND (visit.status <> 'removed' OR visit.merged_into IS NOT NULL)
+		SELECT DISTINCT restaurant_id, dish_id, user_id FROM (` + votesQuery + `) vote WHERE restaurant_id = ANY(@restaurantIDs)
 		UNION ALL
 		SELECT restaurant_id, dish_id, NULL
 		FROM unnest(CAST(@impliedRestaurantIDs AS uuid[]), CAST(@impliedDishIDs AS text[])) implied (restaurant_id, dish_id)
@@ -115,13 +136,21 @@ func (repository repository) replaceTags(ctx context.Context, restaurantIDs []uu
 		"restaurantIDs":        pq.Array(restaurantIDs),
 		"impliedRestaurantIDs": pq.Array(impliedRestaurantIDs),
 		"impliedDishIDs":       pq.Array(impliedDishIDs),
-		"maxTagCount":          maxIndexedTagCount,
 	}
 	const deleteTagsQuery = "DELETE FROM dish_tags WHERE restaurant_id = ANY(@restaurantIDs)"
-	for _, query := range []string{deleteTagsQuery, insertTagsQuery, copyTagsQuery} {
+	for _, query := range []string{deleteTagsQuery, insertTagsQuery} {
 		if err := repository.db.Session(ctx).Exec(query, arguments).Error; err != nil {
 			return fmt.Errorf("replace tags of %d restaurants: %w", len(restaurantIDs), err)
 		}
+	}
+	return repository.copyTags(ctx, restaurantIDs...)
+}
+
+// copyTags updates restaurants.dish_ids from dish_tags.
+func (repository repository) copyTags(ctx context.Context, restaurantIDs ...uuid.UUID) error {
+	arguments := map[string]any{"restaurantIDs": pq.Array(restaurantIDs), "maxTagCount": maxIndexedTagCount}
+	if err := repository.db.Session(ctx).Exec(copyTagsQuery, arguments).Error; err != nil {
+		return fmt.Errorf("copy tags of %d restaurants: %w", len(restaurantIDs), err)
 	}
 	return nil
 }

@@ -40,7 +40,7 @@ func (service *Service) ListTags(ctx context.Context, restaurantID uuid.UUID) ([
 	return service.repository.listTags(ctx, restaurantID)
 }
 
-// SetVisitDishes replaces the dishes of a visit to restaurantID, and recounts that restaurant's tags.
+// SetVisitDishes replaces the dishes of a visit to restaurantID, and updates that restaurant's tags.
 func (service *Service) SetVisitDishes(ctx context.Context, visitID, restaurantID uuid.UUID, dishIDs []string) error {
 	table, err := service.GetTable(ctx)
 	if err != nil {
@@ -52,15 +52,15 @@ func (service *Service) SetVisitDishes(ctx context.Context, visitID, restaurantI
 		}
 	}
 	return service.db.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := service.repository.replaceVisitDishes(ctx, visitID, dishIDs); err != nil {
+		if _, err := service.repository.lockRestaurants(ctx, []uuid.UUID{restaurantID}); err != nil {
 			return err
 		}
-		return service.RecountTags(ctx, restaurantID)
+		return service.repository.replaceVisitDishes(ctx, visitID, restaurantID, dishIDs)
 	})
 }
 
 // RecountTags rebuilds the tags of restaurantIDs, with a fixed number of queries.
-// Call it after creating, renaming or merging a restaurant, and after removing a visit.
+// Call it after creating, renaming or merging a restaurant, and after deleting visits.
 func (service *Service) RecountTags(ctx context.Context, restaurantIDs ...uuid.UUID) error {
 	if len(restaurantIDs) == 0 {
 		return nil

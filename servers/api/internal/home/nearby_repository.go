@@ -3,30 +3,19 @@ package home
 import (
 	"context"
 	"fmt"
-	"math"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
-	"matjjang.app/api/internal/geo"
+	"matjjang.app/api/internal/catalog"
 	"matjjang.app/api/internal/recommendation"
 )
 
-// stripsPerDegree must equal the factor in the index restaurants_nearby.
-const stripsPerDegree = 200
-
-// queryRanking selects the eligible restaurants in area, in ranking order.
-// It reads only the index restaurants_nearby, one longitude interval per latitude strip.
+// queryRanking selects the eligible restaurants in area, in ranking order, from the index restaurants_nearby.
 func (repository repository) queryRanking(ctx context.Context, area circle) *gorm.DB {
-	box := geo.BoundingBox(area.center, area.radiusM)
-	var strips pq.Float64Array
-	for strip := math.Floor(box.South * stripsPerDegree); strip <= box.North*stripsPerDegree; strip++ {
-		strips = append(strips, strip)
-	}
 	return repository.db.Session(ctx).Table("restaurants").
-		Where("is_eligible AND floor(lat * 200) = ANY(?) AND lng BETWEEN ? AND ?", strips, box.West, box.East).
-		Where("distance_m(?, ?, lat, lng) <= ?", area.center.Lat, area.center.Lng, area.radiusM).
+		Where("is_eligible AND "+catalog.InCircleCondition, catalog.ToCircleArguments(area.center, area.radiusM)).
 		Order("elo DESC, ranker_count DESC, id")
 }
 
@@ -39,18 +28,21 @@ func (repository repository) listCandidatesWithDishes(ctx context.Context, area 
 }
 
 func scanCandidates(query *gorm.DB) ([]recommendation.Candidate, error) {
-	var rows []struct {
-		ID      uuid.UUID
-		DishIDs pq.StringArray `gorm:"column:dish_ids;type:text[]"`
-	}
-	if err := query.Select("id, dish_ids").Scan(&rows).Error; err != nil {
+	rows, err := query.Select("id, dish_ids").Rows()
+	if err != nil {
 		return nil, fmt.Errorf("list candidates in range: %w", err)
 	}
-	candidates := make([]recommendation.Candidate, len(rows))
-	for index, row := range rows {
-		candidates[index] = recommendation.Candidate{RestaurantID: row.ID, DishIDs: row.DishIDs}
+	defer rows.Close()
+
+	var candidates []recommendation.Candidate
+	for rows.Next() {
+		var candidate recommendation.Candidate
+		if err := rows.Scan(&candidate.RestaurantID, (*pq.StringArray)(&candidate.DishIDs)); err != nil {
+			return nil, fmt.Errorf("scan candidate: %w", err)
+		}
+		candidates = append(candidates, candidate)
 	}
-	return candidates, nil
+	return candidates, rows.Err()
 }
 
 func (repository repository) listRankedIDs(ctx context.Context, area circle, filter Filter, offset, limit int) ([]uuid.UUID, error) {

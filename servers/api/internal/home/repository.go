@@ -47,14 +47,15 @@ func (repository repository) listNeighbourhoodDishes(ctx context.Context, neighb
 	err := repository.db.Session(ctx).Raw(`
 		SELECT dish.id, dish.name_en, dish.name_ko, dish.category
 		FROM (
-			SELECT id FROM restaurants WHERE is_eligible AND neighbourhood_id = ?
-			ORDER BY elo DESC, ranker_count DESC, id LIMIT 30
+			SELECT dish_id, sum(count) AS total_count FROM dish_tags
+			WHERE restaurant_id = ANY(ARRAY(
+				SELECT id FROM restaurants WHERE is_eligible AND neighbourhood_id = ?
+				ORDER BY elo DESC, ranker_count DESC, id LIMIT 30
+			))
+			GROUP BY dish_id ORDER BY total_count DESC, dish_id LIMIT 5
 		) best
-		JOIN dish_tags tag ON tag.restaurant_id = best.id
-		JOIN dishes dish ON dish.id = tag.dish_id
-		GROUP BY dish.id
-		ORDER BY sum(tag.count) DESC, dish.id
-		LIMIT 5`, neighbourhoodID).Scan(&dishes).Error
+		JOIN dishes dish ON dish.id = best.dish_id
+		ORDER BY total_count DESC, dish.id`, neighbourhoodID).Scan(&dishes).Error
 	if err != nil {
 		return nil, fmt.Errorf("list dishes of neighbourhood %q: %w", neighbourhoodID, err)
 	}

@@ -23,10 +23,10 @@ const selectUserColumns = `
 func (repository repository) getHeader(ctx context.Context, viewerID, userID uuid.UUID) (Header, error) {
 	var headers []Header
 	err := repository.db.Session(ctx).Raw(selectUserColumns+`,
-			(SELECT count(*) FROM follows JOIN visible_users(@viewerID) follower ON follower.id = follower_id
-				WHERE followee_id = subject.id) AS follower_count,
-			(SELECT count(*) FROM follows JOIN visible_users(@viewerID) followee ON followee.id = followee_id
-				WHERE follower_id = subject.id) AS following_count
+			(SELECT count(*) FROM follows WHERE followee_id = subject.id
+				AND NOT EXISTS (SELECT FROM hidden_users(@viewerID) WHERE hidden_id = follower_id)) AS follower_count,
+			(SELECT count(*) FROM follows WHERE follower_id = subject.id
+				AND NOT EXISTS (SELECT FROM hidden_users(@viewerID) WHERE hidden_id = followee_id)) AS following_count
 		FROM visible_users(@viewerID) subject
 		WHERE subject.id = @userID`, map[string]any{"viewerID": viewerID, "userID": userID}).Scan(&headers).Error
 	if err != nil {
@@ -38,10 +38,11 @@ func (repository repository) getHeader(ctx context.Context, viewerID, userID uui
 	return headers[0], nil
 }
 
-func (repository repository) listTopRestaurants(ctx context.Context, userID uuid.UUID, limit int) ([]RankedRestaurant, error) {
+// listTopRestaurants returns the first ten restaurants of the user's ranking.
+func (repository repository) listTopRestaurants(ctx context.Context, userID uuid.UUID) ([]RankedRestaurant, error) {
 	var restaurants []RankedRestaurant
 	err := repository.db.Session(ctx).Raw(
-		"SELECT restaurant_id, position FROM visits WHERE user_id = ? AND position <= ? ORDER BY position", userID, limit,
+		"SELECT restaurant_id, top_position AS position FROM visits WHERE user_id = ? AND top_position IS NOT NULL ORDER BY top_position", userID,
 	).Scan(&restaurants).Error
 	if err != nil {
 		return nil, fmt.Errorf("list top restaurants of user %s: %w", userID, err)

@@ -13,8 +13,6 @@ import (
 	"matjjang.app/api/internal/user"
 )
 
-const topRestaurantCount = 10
-
 // Dependencies are the collaborators of Service.
 type Dependencies struct {
 	DB      *database.DB
@@ -80,7 +78,7 @@ func (service *Service) GetProfile(ctx context.Context, viewerID, userID uuid.UU
 }
 
 func (service *Service) listTopRestaurants(ctx context.Context, viewerID, userID uuid.UUID) ([]RankedRestaurant, error) {
-	restaurants, err := service.repository.listTopRestaurants(ctx, userID, topRestaurantCount)
+	restaurants, err := service.repository.listTopRestaurants(ctx, userID)
 	if err != nil {
 		return nil, err
 	}

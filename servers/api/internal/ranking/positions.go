@@ -61,10 +61,7 @@ func (service *Service) applyPositionUpdate(ctx context.Context, userID uuid.UUI
 		return 0, err
 	}
 	if visit.Status == StatusUnranked {
-		if err := service.Restaurants.Publish(ctx, userID, visit.RestaurantID, update.RestaurantName, update.RestaurantCategory); err != nil {
-			return 0, err
-		}
-		if err := service.repository.addToRankerCount(ctx, visit.RestaurantID, 1); err != nil {
+		if err := service.countFirstRanking(ctx, visit, update); err != nil {
 			return 0, err
 		}
 	}
@@ -78,13 +75,21 @@ func (service *Service) applyPositionUpdate(ctx context.Context, userID uuid.UUI
 			return 0, err
 		}
 	}
-	if err := service.Badges.AwardBadges(ctx, userID, update.MutationID); err != nil {
-		return 0, err
-	}
 	if err := service.Similarity.RecordRankingChange(ctx, userID); err != nil {
 		return 0, err
 	}
 	return position, service.repository.insertAppliedPosition(ctx, userID, update.MutationID, position, service.Clock.Now())
+}
+
+// countFirstRanking updates what depends on the set of ranked restaurants, which a move leaves unchanged.
+func (service *Service) countFirstRanking(ctx context.Context, visit visitRow, update PositionUpdate) error {
+	if err := service.Restaurants.Publish(ctx, visit.UserID, visit.RestaurantID, update.RestaurantName, update.RestaurantCategory); err != nil {
+		return err
+	}
+	if err := service.repository.addToRankerCount(ctx, visit.RestaurantID, 1); err != nil {
+		return err
+	}
+	return service.Badges.AwardBadges(ctx, visit.UserID, update.MutationID)
 }
 
 func (service *Service) findPosition(ctx context.Context, visit visitRow, adjacency Adjacency) (int, error) {

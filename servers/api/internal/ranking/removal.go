@@ -33,7 +33,7 @@ func (service *Service) removeActiveVisit(ctx context.Context, visit visitRow) e
 	if err := service.repository.markVisitRemoved(ctx, visit.ID); err != nil {
 		return err
 	}
-	if err := service.Dishes.RecountTags(ctx, visit.RestaurantID); err != nil {
+	if err := service.Dishes.SetVisitDishes(ctx, visit.ID, visit.RestaurantID, nil); err != nil {
 		return err
 	}
 	if err := service.Feed.DeleteVisitPost(ctx, visit.ID); err != nil {

@@ -61,21 +61,22 @@ func (row visitDetailRow) toVisit(restaurant catalog.Summary) Visit {
 const visitDetailsQuery = `
 	SELECT id, restaurant_id, status, position, note, photo_url, memo, created_at,
 		ARRAY(SELECT dish_id FROM visit_dishes WHERE visit_id = visits.id) AS dish_ids,
-		EXISTS (SELECT FROM posts WHERE visit_id = visits.id) AS has_post
-	FROM visits `
+		id IN (SELECT visit_id FROM posts WHERE user_id = @userID) AS has_post
+	FROM visits WHERE user_id = @userID `
 
 func (repository repository) listVisitDetails(ctx context.Context, userID uuid.UUID) ([]visitDetailRow, error) {
 	var rows []visitDetailRow
-	query := visitDetailsQuery + "WHERE user_id = ? AND status <> 'removed' ORDER BY position NULLS LAST, created_at DESC, id"
-	if err := repository.db.Session(ctx).Raw(query, userID).Scan(&rows).Error; err != nil {
+	query := visitDetailsQuery + "AND status <> 'removed' ORDER BY position NULLS LAST, created_at DESC, id"
+	if err := repository.db.Session(ctx).Raw(query, map[string]any{"userID": userID}).Scan(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list visits of user %s: %w", userID, err)
 	}
 	return rows, nil
 }
 
-func (repository repository) getVisitDetail(ctx context.Context, visitID uuid.UUID) (visitDetailRow, error) {
+func (repository repository) getVisitDetail(ctx context.Context, userID, visitID uuid.UUID) (visitDetailRow, error) {
 	var row visitDetailRow
-	if err := repository.db.Session(ctx).Raw(visitDetailsQuery+"WHERE id = ?", visitID).Scan(&row).Error; err != nil {
+	arguments := map[string]any{"userID": userID, "visitID": visitID}
+	if err := repository.db.Session(ctx).Raw(visitDetailsQuery+"AND id = @visitID", arguments).Scan(&row).Error; err != nil {
 		return visitDetailRow{}, fmt.Errorf("get visit %s: %w", visitID, err)
 	}
 	return row, nil

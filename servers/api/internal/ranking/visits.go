@@ -98,7 +98,7 @@ func (service *Service) applyVisitUpdate(ctx context.Context, row visitRow, upda
 }
 
 func (service *Service) loadVisit(ctx context.Context, userID, visitID uuid.UUID) (Visit, error) {
-	row, err := service.repository.getVisitDetail(ctx, visitID)
+	row, err := service.repository.getVisitDetail(ctx, userID, visitID)
 	if err != nil {
 		return Visit{}, err
 	}

@@ -71,26 +71,21 @@ func (repository repository) listPins(ctx context.Context, filter MapFilter, nei
 	arguments["neighbourhoodIDs"], arguments["quota"], arguments["limit"] = pq.Array(neighbourhoodIDs), quota, maxPinCount
 	var pins []Pin
 	err := repository.db.Session(ctx).Raw(`
-		WITH selected AS (
-			SELECT best.id, best.neighbourhood_rank FROM unnest(CAST(@neighbourhoodIDs AS text[])) member_id CROSS JOIN LATERAL (
-				SELECT id, elo, neighbourhood_rank, row_number() OVER () AS turn FROM (
-					SELECT id, elo, lat, lng, category,
-						row_number() OVER (ORDER BY elo DESC, ranker_count DESC, id ROWS UNBOUNDED PRECEDING) AS neighbourhood_rank
-					FROM restaurants WHERE is_eligible AND neighbourhood_id = member_id
-					ORDER BY elo DESC, ranker_count DESC, id
-				) ranked
-				WHERE `+matchesFilter+`
-				LIMIT @quota
-			) best
-			ORDER BY best.turn, best.elo DESC, best.id
-			LIMIT @limit
-		)
-		SELECT restaurant.id, restaurant.name, restaurant.category, restaurant.lat, restaurant.lng, restaurant.elo,
-			restaurant.ranker_count, restaurant.neighbourhood_id, selected.neighbourhood_rank,
+		SELECT best.*, neighbourhood.id AS neighbourhood_id,
 			neighbourhood.name_en AS neighbourhood_name_en, neighbourhood.name_ko AS neighbourhood_name_ko
-		FROM selected
-		JOIN restaurants restaurant USING (id)
-		JOIN neighbourhoods neighbourhood ON neighbourhood.id = restaurant.neighbourhood_id`, arguments).Scan(&pins).Error
+		FROM neighbourhoods neighbourhood CROSS JOIN LATERAL (
+			SELECT *, row_number() OVER () AS turn FROM (
+				SELECT id, name, category, lat, lng, elo, ranker_count,
+					row_number() OVER (ORDER BY elo DESC, ranker_count DESC, id ROWS UNBOUNDED PRECEDING) AS neighbourhood_rank
+				FROM restaurants WHERE is_eligible AND neighbourhood_id = neighbourhood.id
+				ORDER BY elo DESC, ranker_count DESC, id
+			) ranked
+			WHERE `+matchesFilter+`
+			LIMIT @quota
+		) best
+		WHERE neighbourhood.id = ANY(@neighbourhoodIDs)
+		ORDER BY best.turn, best.elo DESC, best.id
+		LIMIT @limit`, arguments).Scan(&pins).Error
 	if err != nil {
 		return nil, fmt.Errorf("list pins of %d neighbourhoods: %w", len(neighbourhoodIDs), err)
 	}

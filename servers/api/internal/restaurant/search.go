@@ -4,6 +4,7 @@ import (
 	"context"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 
@@ -86,11 +87,16 @@ func (service *Service) Search(ctx context.Context, viewerID uuid.UUID, query st
 }
 
 func (service *Service) listHits(ctx context.Context, viewerID uuid.UUID, terms searchTerms, center *geo.Point) ([]searchHit, error) {
-	nearbyHits, err := service.searchNearby(ctx, terms, center)
+	walkingHits, err := service.searchNearby(ctx, terms, center, walkingRadiusM)
 	if err != nil {
 		return nil, err
 	}
-	otherHits, err := service.repository.searchElsewhere(ctx, terms, center)
+	var fartherHits []searchHit
+	if len(walkingHits) == maxSectionSize {
+		fartherHits, err = service.repository.searchElsewhere(ctx, terms, center)
+	} else {
+		fartherHits, err = service.searchNearbyAndElsewhere(ctx, terms, center)
+	}
 	if err != nil {
 		return nil, err
 	}
@@ -98,20 +104,29 @@ func (service *Service) listHits(ctx context.Context, viewerID uuid.UUID, terms 
 	if err != nil {
 		return nil, err
 	}
-	return slices.Concat(nearbyHits, otherHits, privateHits), nil
+	return slices.Concat(walkingHits, fartherHits, privateHits), nil
 }
 
-// searchNearby looks within walkingRadiusM, and widens to nearbyRadiusM unless that fills the section.
-func (service *Service) searchNearby(ctx context.Context, terms searchTerms, center *geo.Point) ([]searchHit, error) {
+// searchNearbyAndElsewhere tries the name index first, because the other sources are slowest for a rare name.
+func (service *Service) searchNearbyAndElsewhere(ctx context.Context, terms searchTerms, center *geo.Point) ([]searchHit, error) {
+	if len(terms.dishIDs) == 0 && utf8.RuneCountInString(terms.text) > 1 {
+		if hits, isRare, err := service.repository.searchRareName(ctx, terms, center); err != nil || isRare {
+			return hits, err
+		}
+	}
+	nearbyHits, err := service.searchNearby(ctx, terms, center, nearbyRadiusM)
+	if err != nil {
+		return nil, err
+	}
+	otherHits, err := service.repository.searchElsewhere(ctx, terms, center)
+	return append(nearbyHits, otherHits...), err
+}
+
+func (service *Service) searchNearby(ctx context.Context, terms searchTerms, center *geo.Point, radiusM float64) ([]searchHit, error) {
 	if center == nil {
 		return nil, nil
 	}
-	hits, err := service.repository.searchNearby(ctx, terms, *center, walkingRadiusM)
-	if err != nil || len(hits) == maxSectionSize {
-		return hits, err
-	}
-	widerHits, err := service.repository.searchNearby(ctx, terms, *center, nearbyRadiusM)
-	return append(hits, widerHits...), err
+	return service.repository.searchNearby(ctx, terms, *center, radiusM)
 }
 
 // searchPrivateNames matches the viewer's own wording of the restaurants that they imported.

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 
+	"matjjang.app/api/internal/catalog"
 	"matjjang.app/api/internal/geo"
 )
 
@@ -18,7 +19,7 @@ const (
 	maxIndexedMatchCount = 400
 )
 
-// Fragments of the two search queries.
+// Fragments of the search queries.
 const (
 	isSearchable = `is_public AND merged_into IS NULL`
 	isMatch      = `(search_name LIKE @pattern OR dish_ids && CAST(@dishIDs AS text[]))`
@@ -28,6 +29,13 @@ const (
 		SELECT dish_id FROM unnest(CAST(@dishIDs AS text[])) dish_id WHERE dish_id = ANY(dish_ids) LIMIT 1
 	) AS matched_dish_id`
 	hitOrder = `is_closed, search_name = @text DESC, is_eligible DESC, elo DESC, ranker_count DESC, id`
+
+	selectNameMatches = `
+		SELECT ` + matchColumns + ` FROM restaurants
+		WHERE ` + isSearchable + ` AND search_name LIKE @pattern
+			AND (list_bigrams(search_name) || string_to_array(search_name, NULL)) @> CASE
+				WHEN char_length(@text) = 1 THEN string_to_array(@text, NULL) ELSE list_bigrams(@text)
+			END`
 )
 
 type privateName struct {
@@ -36,13 +44,12 @@ type privateName struct {
 }
 
 func (repository repository) searchNearby(ctx context.Context, terms searchTerms, center geo.Point, radiusM float64) ([]searchHit, error) {
-	arguments := toSearchArguments(terms, &center, radiusM)
-	maps.Copy(arguments, toBoxArguments(geo.BoundingBox(center, radiusM)))
+	arguments := toSearchArguments(terms, &center)
+	maps.Copy(arguments, catalog.ToCircleArguments(center, radiusM))
 	var hits []searchHit
 	err := repository.db.Session(ctx).Raw(`
 		SELECT `+hitColumns+` FROM restaurants
-		WHERE `+isSearchable+` AND lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east
-			AND `+isMatch+` AND distance_m(lat, lng, @lat, @lng) <= @radiusM
+		WHERE `+isSearchable+` AND `+isMatch+` AND `+catalog.InCircleCondition+`
 		ORDER BY `+hitOrder+`
 		LIMIT @limit`, arguments).Scan(&hits).Error
 	if err != nil {
@@ -51,10 +58,36 @@ func (repository repository) searchNearby(ctx context.Context, terms searchTerms
 	return hits, nil
 }
 
+// searchRareName returns the best matches within nearbyRadiusM of center and the best of the rest, from the
+// name index alone. isRare is false if the index has too many matches for that.
+func (repository repository) searchRareName(ctx context.Context, terms searchTerms, center *geo.Point) (hits []searchHit, isRare bool, err error) {
+	arguments := toSearchArguments(terms, center)
+	arguments["maxMatchCount"] = maxIndexedMatchCount
+	var matches []struct {
+		ID          uuid.UUID
+		IsElsewhere bool
+	}
+	err = repository.db.Session(ctx).Raw(`
+		WITH name_matches AS MATERIALIZED (`+selectNameMatches+`)
+		SELECT id, `+isElsewhere+` AS is_elsewhere FROM (SELECT * FROM name_matches LIMIT @maxMatchCount) matches
+		ORDER BY `+hitOrder, arguments).Scan(&matches).Error
+	if err != nil {
+		return nil, false, fmt.Errorf("search restaurants by name: %w", err)
+	}
+	sectionSizes := map[bool]int{}
+	for _, match := range matches {
+		if sectionSizes[match.IsElsewhere] < maxSectionSize {
+			sectionSizes[match.IsElsewhere]++
+			hits = append(hits, searchHit{ID: match.ID})
+		}
+	}
+	return hits, len(matches) < maxIndexedMatchCount, nil
+}
+
 // searchElsewhere returns matches farther than nearbyRadiusM from center, or anywhere if center is nil.
 // It reads the GIN indexes only if the top-rated restaurants do not fill the section.
 func (repository repository) searchElsewhere(ctx context.Context, terms searchTerms, center *geo.Point) ([]searchHit, error) {
-	arguments := toSearchArguments(terms, center, nearbyRadiusM)
+	arguments := toSearchArguments(terms, center)
 	arguments["scanSize"], arguments["maxMatchCount"] = topRatedScanSize, maxIndexedMatchCount
 	var hits []searchHit
 	// MATERIALIZED hides LIMIT from the planner, which would otherwise expect a table scan to end early.
@@ -63,12 +96,7 @@ func (repository repository) searchElsewhere(ctx context.Context, terms searchTe
 			SELECT * FROM (SELECT `+matchColumns+` FROM restaurants WHERE is_eligible ORDER BY elo DESC LIMIT @scanSize) top_rated
 			WHERE `+isMatch+` AND `+isElsewhere+`
 			LIMIT @limit
-		), name_matches AS MATERIALIZED (
-			SELECT `+matchColumns+` FROM restaurants
-			WHERE `+isSearchable+` AND search_name LIKE @pattern
-				AND (list_bigrams(search_name) || string_to_array(search_name, NULL)) @> CASE
-					WHEN char_length(@text) = 1 THEN string_to_array(@text, NULL) ELSE list_bigrams(@text)
-				END
+		), name_matches AS MATERIALIZED (`+selectNameMatches+`
 		), dish_matches AS MATERIALIZED (
 			SELECT `+matchColumns+` FROM restaurants WHERE `+isSearchable+` AND dish_ids && CAST(@dishIDs AS text[])
 		), indexed_matches AS (
@@ -98,11 +126,11 @@ func (repository repository) listPrivateNames(ctx context.Context, userID uuid.U
 	return names, nil
 }
 
-func toSearchArguments(terms searchTerms, center *geo.Point, radiusM float64) map[string]any {
+func toSearchArguments(terms searchTerms, center *geo.Point) map[string]any {
 	arguments := map[string]any{
 		// text holds only letters and digits, so it needs no escaping for LIKE.
 		"text": terms.text, "pattern": "%" + terms.text + "%", "dishIDs": pq.Array(terms.dishIDs),
-		"lat": nil, "lng": nil, "radiusM": radiusM, "limit": maxSectionSize,
+		"lat": nil, "lng": nil, "radiusM": nearbyRadiusM, "limit": maxSectionSize,
 	}
 	if center != nil {
 		arguments["lat"], arguments["lng"] = center.Lat, center.Lng

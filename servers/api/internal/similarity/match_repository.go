@@ -47,17 +47,23 @@ type candidate struct {
 // listCandidates returns the active users who share at least MinOverlap restaurants with userID.
 func (repository repository) listCandidates(ctx context.Context, userID uuid.UUID) ([]candidate, error) {
 	var candidates []candidate
+	// The subquery reads only an index, so the table is read only for the few users with enough overlap.
+	// Its count includes visits that are not ranked, and DISTINCT drops the repeats that removed ones cause.
 	err := repository.db.Session(ctx).Raw(`
-		SELECT shared.other_id, shared.positions
+		SELECT shared.other_id, array_agg(shared.own_position ORDER BY other.position) AS positions
 		FROM (
-			SELECT other.user_id AS other_id, array_agg(own.position ORDER BY other.position) AS positions
-			FROM visits own
-			JOIN visits other ON other.restaurant_id = own.restaurant_id AND other.user_id <> own.user_id
-			WHERE own.user_id = ? AND own.status = 'ranked' AND other.status = 'ranked'
-			GROUP BY other.user_id HAVING count(*) >= ?
+			SELECT DISTINCT other_id, restaurant_id, own_position FROM (
+				SELECT other.user_id AS other_id, own.restaurant_id, own.position AS own_position,
+					count(*) OVER (PARTITION BY other.user_id) AS visit_count
+				FROM visits own JOIN visits other ON other.restaurant_id = own.restaurant_id AND other.user_id <> own.user_id
+				WHERE own.user_id = @userID AND own.status = 'ranked'
+			) visited
+			WHERE visit_count >= @minOverlap
 		) shared
-		JOIN users ON users.id = shared.other_id AND users.deleted_at IS NULL AND users.suspended_at IS NULL`,
-		userID, MinOverlap).Scan(&candidates).Error
+		JOIN visits other ON other.user_id = shared.other_id AND other.restaurant_id = shared.restaurant_id AND other.status = 'ranked'
+		WHERE NOT EXISTS (SELECT FROM hidden_users(@guestID) WHERE hidden_id = shared.other_id)
+		GROUP BY shared.other_id HAVING count(*) >= @minOverlap`,
+		map[string]any{"userID": userID, "guestID": uuid.Nil, "minOverlap": MinOverlap}).Scan(&candidates).Error
 	if err != nil {
 		return nil, fmt.Errorf("list similarity candidates of user %s: %w", userID, err)
 	}

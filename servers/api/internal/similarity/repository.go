@@ -29,7 +29,7 @@ func (repository repository) listSimilarUsers(ctx context.Context, viewerID uuid
 	err := repository.db.Session(ctx).Raw(`
 		SELECT other.id AS user_id, other.nickname AS user_nickname, other.avatar_url AS user_avatar_url, score, overlap,
 			(SELECT name FROM restaurants WHERE id = (
-				SELECT restaurant_id FROM visits WHERE user_id = other.id AND position = 1 LIMIT 1
+				SELECT restaurant_id FROM visits WHERE user_id = other.id AND top_position = 1 LIMIT 1
 			)) AS top_restaurant_name,
 			EXISTS (SELECT FROM follows WHERE follower_id = @viewerID AND followee_id = other.id) AS is_following
 		FROM similarities JOIN visible_users(@viewerID) other ON other.id = other_id
@@ -51,7 +51,7 @@ func (repository repository) listLovedRestaurants(ctx context.Context, viewerID 
 			SELECT FROM visits WHERE user_id = @viewerID AND restaurant_id = loved.restaurant_id AND status <> 'removed'
 		)
 		GROUP BY loved.restaurant_id
-		ORDER BY twin_count DESC, sum(loved.position), loved.restaurant_id
+		ORDER BY twin_count DESC, sum(loved.top_position), loved.restaurant_id
 		LIMIT @limit`, map[string]any{"viewerID": viewerID, "limit": limit}).Scan(&lovedRestaurants).Error
 	if err != nil {
 		return nil, fmt.Errorf("list loved restaurants of user %s: %w", viewerID, err)
@@ -77,10 +77,10 @@ func (repository repository) listTwinRankings(ctx context.Context, viewerID, res
 		SELECT other.id AS user_id, other.nickname AS user_nickname, other.avatar_url AS user_avatar_url,
 			score, overlap, visit.position
 		FROM similarities
-		JOIN visible_users(@viewerID) other ON other.id = other_id
 		CROSS JOIN LATERAL (
-			SELECT position FROM visits WHERE user_id = other_id AND restaurant_id = @restaurantID AND status = 'ranked' LIMIT 1
+			SELECT position FROM visits WHERE restaurant_id = @restaurantID AND user_id = other_id AND status = 'ranked' LIMIT 1
 		) visit
+		JOIN visible_users(@viewerID) other ON other.id = other_id
 		WHERE similarities.user_id = @viewerID
 		ORDER BY rank`, map[string]any{"viewerID": viewerID, "restaurantID": restaurantID}).Scan(&rankings).Error
 	if err != nil {
