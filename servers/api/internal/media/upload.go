@@ -12,7 +12,7 @@ import (
 	"github.com/google/uuid"
 
 	"matjjang.app/api/internal/apperror"
-	"matjjang.app/api/internal/importer/spool"
+	"matjjang.app/api/internal/spool"
 )
 
 // MaxUploadBytes is the size limit of an uploaded photo.
