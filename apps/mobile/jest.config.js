@@ -34,7 +34,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, a file's first render also transforms React Native's lazily loaded modules.
+  testTimeout: 120_000,
   projects: [
     createProject('ios', ['**/*.test.{js,ts,tsx}']),
     // Components and platform adapters run again as Android; other logic has no platform branch.

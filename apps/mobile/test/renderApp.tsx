@@ -1,4 +1,4 @@
-import { act, render, waitFor } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { navigationRef } from '../src/navigation/navigationRef';
 import type { RootStackParamList } from '../src/navigation/types';
@@ -16,7 +16,9 @@ export async function renderApp({
     await storeSession(account);
   }
   render(<App platformServices={platformServices} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  // Restoring from the mocked storage takes only microtasks, which an asynchronous act drains.
+  await act(async () => {});
+  expect(navigationRef.isReady()).toBe(true);
 }
 
 export async function navigateTo<RouteName extends keyof RootStackParamList>(

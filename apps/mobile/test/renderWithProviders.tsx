@@ -1,8 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
-import { render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '../src/components/Toast/ToastHost';
@@ -38,9 +37,7 @@ export async function renderWithProviders(
                 <ConfirmProvider>
                   <DataProviders>
                     <NavigationContainer>
-                      <BottomSheetModalProvider>
-                        <View testID="providers-ready">{children}</View>
-                      </BottomSheetModalProvider>
+                      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
                     </NavigationContainer>
                   </DataProviders>
                 </ConfirmProvider>
@@ -57,5 +54,6 @@ export async function renderWithProviders(
     await storeSession(account);
   }
   render(element, { wrapper: Providers });
-  await screen.findByTestId('providers-ready');
+  // Restoring from the mocked storage takes only microtasks, which an asynchronous act drains.
+  await act(async () => {});
 }
