@@ -1,14 +1,18 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Marker } from 'react-native-maps';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { Marker, type MapMarker as MarkerHandle } from 'react-native-maps';
+import { MarkerRedrawContext } from '../contexts/MarkerRedrawContext';
 import type { MapMarker } from './types';
 
 export function NativeMapMarker({ marker }: { marker: MapMarker }): ReactElement {
   const [contentHeight, setContentHeight] = useState(0);
+  const markerRef = useRef<MarkerHandle>(null);
+  const redrawMarker = useCallback(() => markerRef.current?.redraw(), []);
   const isBottomAnchored = marker.anchor === 'bottom';
 
   return (
     <Marker
+      ref={markerRef}
       identifier={marker.id}
       coordinate={{ latitude: marker.coordinates.lat, longitude: marker.coordinates.lng }}
       // Google Maps reads anchor, as a fraction. Apple Maps reads centerOffset, in points.
@@ -25,7 +29,9 @@ export function NativeMapMarker({ marker }: { marker: MapMarker }): ReactElement
         collapsable={false}
         onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
       >
-        {marker.content}
+        <MarkerRedrawContext value={Platform.OS === 'android' ? redrawMarker : undefined}>
+          {marker.content}
+        </MarkerRedrawContext>
       </View>
     </Marker>
   );

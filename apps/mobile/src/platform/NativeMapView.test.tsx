@@ -1,11 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { Text } from 'react-native';
+import { Image, Text } from 'react-native';
 import { describeOnPlatform } from '../../test/describeOnPlatform';
+import { MapPin } from '../components/MapPin';
+import { categoryArtwork } from '../theme/foodArtwork';
 import { NativeMapView } from './NativeMapView';
 import type { MapMarker, MapViewHandle } from './types';
 
 const mockNativeMap = { animateToRegion: jest.fn(), getMapBoundaries: jest.fn() };
+const mockNativeMarker = { redraw: jest.fn() };
 
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
@@ -14,7 +17,8 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => mockNativeMap);
     return <View testID="native-map" {...props} />;
   }
-  function Marker(props) {
+  function Marker({ ref, ...props }) {
+    useImperativeHandle(ref, () => mockNativeMarker);
     return <View testID="native-marker" {...props} />;
   }
   return { __esModule: true, default: MapView, Marker };
@@ -123,6 +127,15 @@ describeOnPlatform('ios', () => {
 });
 
 describeOnPlatform('android', () => {
+  it('redraws a marker once its artwork has loaded', () => {
+    const content = <MapPin artwork={categoryArtwork.noodles} tier="top3" />;
+    render(<NativeMapView initialRegion={INITIAL_REGION} markers={[{ ...MARKER, content }]} />);
+
+    screen.UNSAFE_getByType(Image).props.onLoad();
+
+    expect(mockNativeMarker.redraw).toHaveBeenCalledTimes(1);
+  });
+
   it('recreates the map at its last region when the theme changes', async () => {
     render(<NativeMapView initialRegion={INITIAL_REGION} />);
     await emitMapEvent('onRegionChangeComplete', NATIVE_TARGET_REGION);
