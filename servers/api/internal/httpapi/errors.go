@@ -28,13 +28,17 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.KindUnavailable:     http.StatusServiceUnavailable,
 }
 
-// abortWithError sends err's code and message if it has them. Other errors reach only the log.
 func abortWithError(c *gin.Context, err error) {
-	_ = c.Error(err)
 	if errors.Is(c.Request.Context().Err(), context.Canceled) {
 		c.AbortWithStatus(statusClientClosedRequest)
 		return
 	}
+	sendError(c, err)
+}
+
+// sendError sends err's code and message if it has them. Other errors reach only the log.
+func sendError(c *gin.Context, err error) {
+	_ = c.Error(err)
 	status, body := http.StatusInternalServerError, openapi.Error{Code: openapi.ErrorCodeInternalError, Message: "unexpected error"}
 	if clientError := toClientError(err); clientError != nil {
 		status, body = statusByKind[clientError.Kind], openapi.Error{Code: openapi.ErrorCode(clientError.Code), Message: clientError.Message}
@@ -64,6 +68,7 @@ func abortWithRequestError(c *gin.Context, err error) {
 	abortWithError(c, apperror.NewInvalidRequest("%.300v", err.Error()))
 }
 
+// abortWithPanic ignores the request's context, which limitRequest has cancelled while the stack unwound.
 func abortWithPanic(c *gin.Context, recovered any) {
-	abortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+	sendError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 }
