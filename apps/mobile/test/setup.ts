@@ -6,8 +6,11 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 5_000 });
 
-// TanStack Query notifies components from a timer, which is outside the act scope of any test.
+// TanStack Query, Animated and FlashList update components from timers, outside any test's act scope.
 notifyManager.setNotifyFunction((notify) => act(notify));
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => act(() => void callback(time)));
 
 beforeEach(async () => {
   await AsyncStorage.clear();
