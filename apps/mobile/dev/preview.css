@@ -19,6 +19,11 @@ body * {
   scrollbar-width: none;
 }
 
+/* iOS breaks Korean text between words, as the Text component requests. */
+body {
+  word-break: keep-all;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {

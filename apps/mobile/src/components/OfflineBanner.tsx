@@ -1,5 +1,5 @@
 import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
-import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
+import { faLinkSlash } from '@fortawesome/free-solid-svg-icons/faLinkSlash';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -69,18 +69,12 @@ function BannerContent({ isOffline, pendingCount }: { isOffline: boolean; pendin
   );
 
   return (
-    <View style={{ paddingTop: insets.top }}>
+    <View style={[styles.background, { paddingTop: insets.top }]}>
       <View accessible role="status" aria-live="polite" style={styles.banner}>
-        <Icon
-          icon={isOffline ? faPlugCircleXmark : faArrowsRotate}
-          size={14}
-          color="onInverseSurface"
-        />
-        <Text variant="label" color="onInverseSurface">
-          {t(isOffline ? 'offline' : 'retrying')}
-        </Text>
+        <Icon icon={isOffline ? faLinkSlash : faArrowsRotate} size={14} color="warning" />
+        <Text variant="label">{t(isOffline ? 'offline' : 'retrying')}</Text>
         {details !== '' && (
-          <Text variant="metadata" color="onInverseSurface" align="center" style={styles.details}>
+          <Text variant="metadata" color="secondaryText" align="center" style={styles.details}>
             {details}
           </Text>
         )}
@@ -91,6 +85,7 @@ function BannerContent({ isOffline, pendingCount }: { isOffline: boolean; pendin
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    background: { backgroundColor: colors.warningSurface },
     banner: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -99,7 +94,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       columnGap: spacing.sm,
       paddingHorizontal: spacing.gutter,
       paddingVertical: spacing.sm,
-      backgroundColor: colors.inverseSurface,
     },
     details: { flexShrink: 1 },
   }),

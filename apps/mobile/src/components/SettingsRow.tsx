@@ -14,6 +14,8 @@ interface SettingsRowProps {
   icon?: IconDefinition;
   onPress?: () => void;
   isDestructive?: boolean;
+  /** Pass false for a row that acts instead of opening a screen or a sheet. */
+  hasChevron?: boolean;
 }
 
 export function SettingsRow({
@@ -22,6 +24,7 @@ export function SettingsRow({
   icon,
   onPress,
   isDestructive = false,
+  hasChevron = !isDestructive,
 }: SettingsRowProps): ReactElement {
   const content = (
     <>
@@ -36,7 +39,7 @@ export function SettingsRow({
           </Text>
         ) : null}
       </View>
-      {onPress && !isDestructive && <Icon icon={faChevronRight} size={13} color="controlBorder" />}
+      {onPress && hasChevron && <Icon icon={faChevronRight} size={13} color="controlBorder" />}
     </>
   );
 

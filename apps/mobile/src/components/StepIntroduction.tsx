@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme/layout';
 import { Text } from './Text';
+
+/** In a shorter window, the illustration would push the field under the keyboard. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface StepIntroductionProps {
   illustration: ReactNode;
@@ -9,15 +12,17 @@ interface StepIntroductionProps {
   message: string;
 }
 
-/** The heading of a sign-in or onboarding step. Short, so that the field stays above the keyboard. */
+/** The heading of a sign-in or onboarding step. */
 export function StepIntroduction({
   illustration,
   title,
   message,
 }: StepIntroductionProps): ReactElement {
+  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
+
   return (
     <View style={styles.introduction}>
-      <View style={styles.illustration}>{illustration}</View>
+      {isIllustrated && <View style={styles.illustration}>{illustration}</View>}
       <Text variant="title" role="heading">
         {title}
       </Text>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { usePlatformServices } from '../contexts/PlatformServicesContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { radii, spacing } from '../theme/layout';
 import { Icon } from './Icon';
@@ -32,6 +33,7 @@ export function SwitchRow({
   isDisabled = false,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const { haptics } = usePlatformServices();
   const thumbOffset = value ? THUMB_TRAVEL : 0;
   const thumbStyle = useAnimatedStyle(
     () => ({ transform: [{ translateX: withTiming(thumbOffset, { duration: 160 }) }] }),
@@ -45,7 +47,10 @@ export function SwitchRow({
       aria-checked={value}
       accessibilityHint={description}
       disabled={isDisabled}
-      onPress={() => onValueChange(!value)}
+      onPress={() => {
+        haptics.trigger('selection');
+        onValueChange(!value);
+      }}
       style={styles.row}
     >
       {icon && <Icon icon={icon} size={18} color="primary" />}

@@ -11,6 +11,7 @@ import {
 
 import { useTheme } from '../contexts/ThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radii, spacing } from '../theme/layout';
 import { typography } from '../theme/typography';
 import { Text } from './Text';
@@ -43,6 +44,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const { value, maxLength, multiline, style, onFocus, onBlur } = inputProps;
   const message = error || hint;
+  useAnnouncement(error);
 
   const themedInputProps: TextInputProps = {
     'aria-label': label,
@@ -83,7 +85,6 @@ export function TextField({
             variant="metadata"
             color={error ? 'error' : 'secondaryText'}
             role={error ? 'alert' : undefined}
-            aria-live="polite"
             style={styles.message}
           >
             {message}

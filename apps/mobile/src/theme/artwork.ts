@@ -7,7 +7,7 @@ import compass from '@lobehub/fluent-emoji-3d/assets/1f9ed.webp';
 import crescentMoon from '@lobehub/fluent-emoji-3d/assets/1f319.webp';
 import crown from '@lobehub/fluent-emoji-3d/assets/1f451.webp';
 import duskCity from '@lobehub/fluent-emoji-3d/assets/1f306.webp';
-import envelope from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
+import envelope from '@lobehub/fluent-emoji-3d/assets/1f4e9.webp';
 import fileFolder from '@lobehub/fluent-emoji-3d/assets/1f4c2.webp';
 import fire from '@lobehub/fluent-emoji-3d/assets/1f525.webp';
 import handshake from '@lobehub/fluent-emoji-3d/assets/1f91d.webp';
@@ -99,7 +99,7 @@ export const illustrations = {
   people: { image: raisingHands, tint: 'violet' },
   feed: { image: newspaper, tint: 'blue' },
   welcome: { image: wavingHand, tint: 'amber' },
-  mail: { image: envelope, tint: 'pink' },
+  mail: { image: envelope, tint: 'blue' },
   rules: { image: scroll, tint: 'brown' },
   moderation: { image: shield, tint: 'blue' },
   blocked: { image: prohibited, tint: 'red' },

@@ -21,8 +21,6 @@ export const lightColors = {
   error: '#D70015',
   onError: '#FFFFFF',
   errorSurface: '#FDECEC',
-  inverseSurface: '#000000',
-  onInverseSurface: '#FFFFFF',
   tabBar: 'rgba(255, 255, 255, 0.97)',
   scrim: 'rgba(0, 0, 0, 0.45)',
   switchThumb: '#FFFFFF',
@@ -58,8 +56,6 @@ export const darkColors: Colors = {
   error: '#FF453A',
   onError: '#000000',
   errorSurface: '#330D0B',
-  inverseSurface: '#E9E9EB',
-  onInverseSurface: '#000000',
   tabBar: 'rgba(22, 22, 24, 0.97)',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };

@@ -52,7 +52,7 @@ describe.each([lightTheme, darkTheme])('$scheme theme contrast', ({ colors, tint
     ['warning', 'warningSurface'],
     ['error', 'errorSurface'],
     ['secondaryText', 'fill'],
-    ['onInverseSurface', 'inverseSurface'],
+    ['secondaryText', 'warningSurface'],
   ])('is at least 4.5 for %s on %s', (foreground, background) => {
     expect(computeContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       MIN_CONTRAST_RATIO,

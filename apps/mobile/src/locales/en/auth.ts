@@ -33,7 +33,11 @@ export const auth = {
     resent: 'We sent a new code',
     changeEmail: 'Change email',
   },
-  suspended: { title: 'Account suspended', otherEmail: 'Use another email' },
+  suspended: {
+    title: 'Account suspended',
+    message: "It broke the community rules, so it can't sign in. You can still browse as a guest.",
+    otherEmail: 'Use another email',
+  },
   onboarding: {
     title: 'Welcome to Matjjang',
     message: 'Choose the name that people will see with your ranking and posts.',

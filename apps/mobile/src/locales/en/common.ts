@@ -68,7 +68,7 @@ export const common = {
   photo: { label: 'Photo', loadFailed: "Couldn't load this photo" },
   recovery: {
     title: 'Something went wrong',
-    message: 'Your ranking is safe. Please start again.',
+    message: "This screen couldn't be shown. Your ranking is safe.",
     restart: 'Start again',
   },
 };

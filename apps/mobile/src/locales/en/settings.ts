@@ -4,7 +4,7 @@ export const settings = {
     title: 'Defaults',
     range: 'Default range',
     post: 'Post to feed',
-    postDescription: 'Change it each time you rank.',
+    postDescription: 'You can change it for each place.',
     failed: "Couldn't save that setting",
   },
   display: {

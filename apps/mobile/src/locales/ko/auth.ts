@@ -35,7 +35,11 @@ export const auth: typeof english = {
     resent: '새 코드를 보냈어요',
     changeEmail: '이메일 변경',
   },
-  suspended: { title: '이용이 정지된 계정이에요', otherEmail: '다른 이메일로 로그인' },
+  suspended: {
+    title: '이용이 정지된 계정이에요',
+    message: '커뮤니티 규칙을 어겨 로그인할 수 없어요. 로그인 없이 둘러볼 수는 있어요.',
+    otherEmail: '다른 이메일로 로그인',
+  },
   onboarding: {
     title: '반가워요!',
     message: '랭킹과 게시물에 표시될 이름을 정해 주세요.',

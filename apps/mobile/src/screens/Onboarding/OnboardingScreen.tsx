@@ -13,6 +13,7 @@ import { StepIntroduction } from '../../components/StepIntroduction';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useAuth } from '../../contexts/AuthContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useUpdateAccount } from '../../hooks/useUpdateAccount';
 import type { RootScreenProps } from '../../navigation/types';
@@ -32,6 +33,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
   const requestError = updateAccount.error && getErrorMessage(updateAccount.error);
   const footerError =
     hasSubmitted && !hasAcceptedRules ? t('onboarding.acceptRequired') : requestError;
+  useAnnouncement(footerError);
 
   function handleSubmit(): void {
     setHasSubmitted(true);

@@ -31,6 +31,7 @@ export function AccountSettings(): ReactElement {
       <SettingsRow
         icon={faArrowRightFromBracket}
         label={t('signOut.action')}
+        hasChevron={false}
         onPress={confirmSignOut}
       />
       <SettingsRow

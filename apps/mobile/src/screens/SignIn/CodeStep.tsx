@@ -8,6 +8,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { StepIntroduction } from '../../components/StepIntroduction';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { illustrations } from '../../theme/artwork';
 import { spacing } from '../../theme/layout';
 import { CodeInput } from './CodeInput';
@@ -29,6 +30,7 @@ function useSecondsUntil(time: number): number {
 export function CodeStep({ signIn }: { signIn: SignIn }): ReactElement {
   const { t } = useTranslation('auth');
   const seconds = useSecondsUntil(signIn.resendTime);
+  useAnnouncement(signIn.errorMessage);
 
   return (
     <Screen

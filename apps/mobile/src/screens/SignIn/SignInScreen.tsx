@@ -12,7 +12,7 @@ import { EmailStep } from './EmailStep';
 import { useSignIn } from './useSignIn';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation(['auth', 'errors']);
+  const { t } = useTranslation('auth');
   const { completeSignIn } = useAuth();
   const signIn = useSignIn((account) => {
     if (!navigation.isFocused()) {
@@ -44,7 +44,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
         <EmptyState
           artwork={illustrations.blocked}
           title={t('suspended.title')}
-          message={t('errors:account_suspended')}
+          message={t('suspended.message')}
           secondaryAction={{ label: t('suspended.otherEmail'), onPress: showEmailStep }}
         />
       </Screen>
