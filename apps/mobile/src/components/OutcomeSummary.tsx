@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import type { Artwork } from '../theme/artwork';
 import { spacing } from '../theme/layout';
 import { ArtworkTile } from './ArtworkTile';
@@ -14,6 +15,7 @@ interface OutcomeSummaryProps extends PropsWithChildren {
   artwork: Artwork;
   title: string;
   message: string;
+  /** A stat whose value is 0 is omitted. */
   stats: Stat[];
 }
 
@@ -25,10 +27,13 @@ export function OutcomeSummary({
   stats,
   children,
 }: OutcomeSummaryProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  const nonZeroStats = stats.filter(({ value }) => value !== 0);
+
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
       <PopIn style={styles.artwork}>
-        <ArtworkTile artwork={artwork} shape="circle" size={144} />
+        <ArtworkTile artwork={artwork} shape="circle" size={isShortWindow ? 88 : 144} />
       </PopIn>
       <View style={styles.texts}>
         <Text variant="title" role="heading" align="center">
@@ -38,16 +43,18 @@ export function OutcomeSummary({
           {message}
         </Text>
       </View>
-      <Card>
-        <StatRow stats={stats} />
-      </Card>
+      {nonZeroStats.length > 0 && (
+        <Card>
+          <StatRow stats={nonZeroStats} />
+        </Card>
+      )}
       {children}
     </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.xl },
+  content: { justifyContent: 'center', gap: spacing.lg },
   artwork: { alignSelf: 'center' },
   texts: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { usePlatformServices } from '../contexts/PlatformServicesContext';
 import { useFormatters } from '../hooks/useFormatters';
 import type { Category } from '../services/apiTypes';
 import { categoryArtwork } from '../theme/foodArtwork';
@@ -9,7 +10,7 @@ import { spacing } from '../theme/layout';
 import { CATEGORIES } from '../utils/categories';
 import { MAX_RESTAURANT_NAME_LENGTH } from '../utils/restaurantLimits';
 import { Chip } from './Chip';
-import { OptionSheet } from './Sheet/OptionSheet';
+import { ChipRow } from './ChipRow';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
@@ -27,12 +28,16 @@ interface PublicationFieldsProps {
 /** Confirms the name and category of a restaurant that is not public. A blank name shows an error. */
 export function PublicationFields({ value, onChange }: PublicationFieldsProps): ReactElement {
   const { t } = useTranslation('ranking');
+  const { haptics } = usePlatformServices();
   const { formatCategory } = useFormatters();
-  const [isCategorySheetOpen, setIsCategorySheetOpen] = useState(false);
+  // An import stores an unknown category as `other`.
+  const [isChoosingCategory, setIsChoosingCategory] = useState(value.category === 'other');
 
-  function openCategorySheet() {
+  function selectCategory(category: Category) {
     Keyboard.dismiss();
-    setIsCategorySheetOpen(true);
+    haptics.trigger('selection');
+    onChange({ ...value, category });
+    setIsChoosingCategory(false);
   }
 
   return (
@@ -47,36 +52,45 @@ export function PublicationFields({ value, onChange }: PublicationFieldsProps): 
         hint={t('publication.nameHint')}
         error={value.name.trim() === '' ? t('publication.nameRequired') : null}
       />
-      <View style={styles.categoryRow}>
-        <Text variant="label" aria-hidden>
-          {t('publication.category')}
-        </Text>
-        <Chip
-          hasMenu
-          label={formatCategory(value.category)}
-          aria-label={`${t('publication.category')}, ${formatCategory(value.category)}`}
-          artwork={categoryArtwork[value.category]}
-          onPress={openCategorySheet}
-        />
-      </View>
-      <OptionSheet
-        isOpen={isCategorySheetOpen}
-        onClose={() => setIsCategorySheetOpen(false)}
-        title={t('publication.category')}
-        options={CATEGORIES.map((category) => ({
-          value: category,
-          label: formatCategory(category),
-          artwork: categoryArtwork[category],
-        }))}
-        selectedValue={value.category}
-        onSelect={(category) => onChange({ ...value, category })}
-      />
+      {isChoosingCategory ? (
+        <View style={styles.categoryOptions}>
+          <Text variant="label" role="heading">
+            {t('publication.categoryQuestion')}
+          </Text>
+          <ChipRow layout="wrap">
+            {CATEGORIES.map((category) => (
+              <Chip
+                key={category}
+                role="radio"
+                label={formatCategory(category)}
+                artwork={categoryArtwork[category]}
+                isSelected={category === value.category && category !== 'other'}
+                onPress={() => selectCategory(category)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      ) : (
+        <View style={styles.categoryRow}>
+          <Text variant="label" aria-hidden>
+            {t('publication.category')}
+          </Text>
+          <Chip
+            hasMenu
+            label={formatCategory(value.category)}
+            aria-label={`${t('publication.category')}, ${formatCategory(value.category)}`}
+            artwork={categoryArtwork[value.category]}
+            onPress={() => setIsChoosingCategory(true)}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: spacing.xs },
+  fields: { gap: spacing.md },
+  categoryOptions: { gap: spacing.xs },
   categoryRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,6 +15,12 @@ function listRankedIds(...updates: QueuedPositionUpdate[]): string[] {
 }
 
 describe('buildPersonalRanking', () => {
+  it('keeps the identity of a visit whose position is unchanged', () => {
+    const actual = buildPersonalRanking(visits, [createUpdate('new', { previousVisitId: 'a' })]);
+
+    expect(actual.ranked[0]).toBe(visits[0]);
+  });
+
   it.each([
     ['first without a previous visit', { previousVisitId: null }, ['new', 'a', 'b', 'c']],
     [

@@ -27,7 +27,12 @@ export function buildPersonalRanking(
       ranked.splice(findInsertionIndex(ranked, update), 0, applyUpdateFields(visit, update));
     }
   }
-  return { ranked: ranked.map((visit, index) => ({ ...visit, position: index + 1 })), unranked };
+  return { ranked: ranked.map((visit, index) => setPosition(visit, index + 1)), unranked };
+}
+
+/** Returns `visit` itself if it already has `position`, so that its memoised row is not rendered. */
+function setPosition(visit: Visit, position: number): RankedVisit {
+  return visit.position === position ? (visit as RankedVisit) : { ...visit, position };
 }
 
 type VisitLists = Record<keyof PersonalRanking, Visit[]>;

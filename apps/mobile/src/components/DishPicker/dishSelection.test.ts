@@ -22,6 +22,28 @@ describe('listSuggestedDishes', () => {
 
     expect(actual).toEqual([mandu, guksu, kalguksu, pizza]);
   });
+
+  it('lists the common dishes of a category before its others', () => {
+    const actual = listSuggestedDishes({
+      taggedDishes: [],
+      allDishes: [guksu, kalguksu],
+      category: 'noodles',
+      selectedDishIds: [],
+    });
+
+    expect(actual).toEqual([kalguksu, guksu]);
+  });
+
+  it('lists only the tagged dishes for the category other', () => {
+    const actual = listSuggestedDishes({
+      taggedDishes: [mandu],
+      allDishes: [mandu, createDish('Hotteok', '호떡', 'other')],
+      category: 'other',
+      selectedDishIds: [],
+    });
+
+    expect(actual).toEqual([mandu]);
+  });
 });
 
 describe('searchDishes', () => {

@@ -1,5 +1,6 @@
 import type { Category, Dish, DishSummary } from '../../services/apiTypes';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { COMMON_DISH_IDS } from './commonDishIds';
 
 /** The limit of `dishIds` in the API. */
 export const MAX_SELECTED_DISH_COUNT = 10;
@@ -22,12 +23,20 @@ export function listSuggestedDishes({
   category,
   selectedDishIds,
 }: SuggestionSources): DishSummary[] {
-  const categoryDishes = allDishes.filter((dish) => dish.category === category);
-  const suggestions = removeDuplicates([...taggedDishes, ...categoryDishes]);
-  const selectedDishes = selectedDishIds.flatMap((id) =>
-    allDishes.filter((dish) => dish.id === id),
-  );
-  return removeDuplicates([...suggestions.slice(0, MAX_SUGGESTION_COUNT), ...selectedDishes]);
+  const findDishes = (ids: string[]) =>
+    ids.flatMap((id) => allDishes.find((dish) => dish.id === id) ?? []);
+  // The dishes of `other` say nothing about a restaurant whose category is unknown.
+  const categoryDishes =
+    category === 'other' ? [] : allDishes.filter((dish) => dish.category === category);
+  const suggestions = removeDuplicates([
+    ...taggedDishes,
+    ...findDishes(COMMON_DISH_IDS[category] ?? []),
+    ...categoryDishes,
+  ]);
+  return removeDuplicates([
+    ...suggestions.slice(0, MAX_SUGGESTION_COUNT),
+    ...findDishes(selectedDishIds),
+  ]);
 }
 
 /** Lists names that start with `query`, then names that contain it, then aliases that do. */

@@ -15,9 +15,10 @@ interface VisitHeaderProps {
   /** Chooses the artwork. */
   dishId: string | undefined;
   memo: string | undefined;
+  caption?: string;
 }
 
-export function VisitHeader({ restaurant, dishId, memo }: VisitHeaderProps): ReactElement {
+export function VisitHeader({ restaurant, dishId, memo, caption }: VisitHeaderProps): ReactElement {
   const { t } = useTranslation('ranking');
   const getSubtitle = useRestaurantSubtitle();
   const artwork = getFoodArtwork(restaurant.category, dishId);
@@ -31,6 +32,11 @@ export function VisitHeader({ restaurant, dishId, memo }: VisitHeaderProps): Rea
             {restaurant.name}
           </Text>
           <Text color="secondaryText">{getSubtitle(restaurant)}</Text>
+          {caption ? (
+            <Text variant="metadata" color="secondaryText">
+              {caption}
+            </Text>
+          ) : null}
         </View>
       </View>
       {memo ? (

@@ -246,7 +246,7 @@ export const imports = {
     rankedCount: 'ranked',
     notVisitedCount: 'not been yet',
     skippedCount: 'skipped',
-    seeRanking: 'See my ranking',
+    seeRanking: 'See My Ranking',
     reviewSkipped: 'Go back to skipped places',
   },
 };

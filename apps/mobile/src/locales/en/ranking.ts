@@ -19,6 +19,10 @@ export const ranking = {
       title: 'Nothing waiting',
       message: "Places you import, or don't finish ranking, wait for you here.",
     },
+    pending: {
+      title: 'These still need a pin',
+      message: "Your list didn't say where they are. Tap Start, and pin each one as you rank it.",
+    },
     favourites: {
       title: 'No favourites yet',
       message: 'Tap the heart on a restaurant to keep it here. Only you can see this list.',
@@ -58,11 +62,12 @@ export const ranking = {
     rankedMessage: 'Its note, photo and post are deleted, and the places below it move up.',
     unrankedMessage: 'It leaves your Unranked list, with any note and photo.',
     moveTitle: 'Move {{name}} to favourites?',
-    moveMessage: 'Its note and photo are deleted.',
+    moveMessage: 'Any note, imported memo or photo is deleted.',
     moveConfirm: 'Move',
-    removed: 'Removed {{name}}',
-    moved: 'Moved {{name}} to favourites',
-    failed: "Couldn't remove {{name}}",
+    removed: 'Removed from your list',
+    moved: 'Moved to favourites',
+    failed: "Couldn't remove this place",
+    moveFailed: "Couldn't move this place",
   },
   missingVisit: {
     title: 'No longer in your list',
@@ -97,9 +102,10 @@ export const ranking = {
   },
   publication: {
     name: 'Restaurant name',
-    nameHint: "You're the first to rank it, so everyone will see this name.",
+    nameHint: "You're the first to rank it. Everyone will see this name.",
     nameRequired: "Enter the restaurant's name.",
     category: 'Category',
+    categoryQuestion: 'What kind of place is it?',
   },
   register: {
     title: "I've been here",

@@ -2,7 +2,7 @@ import type { ranking as english } from '../en/ranking';
 
 export const ranking: typeof english = {
   title: '내 랭킹',
-  addRestaurant: '식당 추가하기',
+  addRestaurant: '가게 추가하기',
   importFavourites: '저장한 장소 가져오기',
   closed: '폐업',
   needsConnection: '인터넷 연결이 필요해요',
@@ -14,16 +14,20 @@ export const ranking: typeof english = {
   empty: {
     ranked: {
       title: '아직 등록한 곳이 없어요',
-      message: '가 본 식당을 추가하거나 네이버, 카카오, 구글에 저장해 둔 장소를 가져와 보세요.',
+      message: '가 본 가게를 추가하거나 네이버, 카카오, 구글에 저장해 둔 장소를 가져와 보세요.',
     },
     unranked: {
       title: '기다리는 곳이 없어요',
       message: '가져온 장소와 비교를 끝내지 않은 곳이 여기에 모여요.',
     },
+    pending: {
+      title: '위치가 필요한 곳만 남았어요',
+      message: '‘시작’을 누르고 순위를 매기면서 위치를 알려 주세요.',
+    },
     favourites: {
       title: '아직 즐겨찾기가 없어요',
-      message: '식당에서 하트를 누르면 여기에 모여요. 이 목록은 나만 볼 수 있어요.',
-      action: '식당 찾아보기',
+      message: '가게에서 하트를 누르면 여기에 모여요. 이 목록은 나만 볼 수 있어요.',
+      action: '가게 찾아보기',
     },
     filtered: {
       title: '조건에 맞는 곳이 없어요',
@@ -61,9 +65,10 @@ export const ranking: typeof english = {
     moveTitle: '{{name}} 즐겨찾기로 옮길까요?',
     moveMessage: '메모와 사진은 삭제돼요.',
     moveConfirm: '옮기기',
-    removed: '{{name}} 삭제했어요',
-    moved: '{{name}} 즐겨찾기로 옮겼어요',
-    failed: '{{name}} 삭제하지 못했어요',
+    removed: '목록에서 삭제했어요',
+    moved: '즐겨찾기로 옮겼어요',
+    failed: '삭제하지 못했어요',
+    moveFailed: '옮기지 못했어요',
   },
   missingVisit: {
     title: '내 목록에 없는 곳이에요',
@@ -97,10 +102,11 @@ export const ranking: typeof english = {
     loadFailed: '메뉴를 불러오지 못했어요.',
   },
   publication: {
-    name: '식당 이름',
-    nameHint: '처음 순위를 매기는 곳이라 이 이름으로 모두에게 공개돼요.',
-    nameRequired: '식당 이름을 입력해 주세요.',
+    name: '가게 이름',
+    nameHint: '맛짱에 처음 등록돼요. 이 이름으로 공개돼요.',
+    nameRequired: '가게 이름을 입력해 주세요.',
     category: '카테고리',
+    categoryQuestion: '어떤 가게인가요?',
   },
   register: {
     title: '가 봤어요',

@@ -1,4 +1,5 @@
 import { faArrowRotateLeft } from '@fortawesome/free-solid-svg-icons/faArrowRotateLeft';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -12,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast/showToast';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { RankingOptions } from '../../navigation/routes/ranking';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { Visit } from '../../services/apiTypes';
@@ -56,6 +58,8 @@ export function CompareFlow({
       });
     }
   }
+
+  useAndroidBack(useIsFocused(), handleClose);
 
   if (flow.saveError) {
     return (

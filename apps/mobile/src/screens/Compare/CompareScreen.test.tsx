@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from '../../../test/accounts';
+import { createDeferred } from '../../../test/deferred';
 import { createFakePlatformServices } from '../../../test/fakePlatformServices';
 import { mockServer } from '../../../test/mockServer';
 import { navigateTo, renderApp } from '../../../test/renderApp';
@@ -46,6 +47,20 @@ describe('CompareScreen', () => {
     expect(parseBodies(mockServer.history.put)).toMatchObject([
       { previousVisitId: 'B', nextVisitId: 'C', fallbackIndex: 2, shouldCreatePost: true },
     ]);
+  });
+
+  it('shows the next pair and the result while the server does not answer', async () => {
+    await openCompare();
+    const pendingResponse = createDeferred<[number]>();
+    mockServer.onPost('/comparisons').reply(() => pendingResponse.promise);
+
+    pressButton('B, Your #2');
+    await screen.findByText('2 of up to 2');
+    pressButton('New, New');
+
+    expect(await screen.findByText("It's your #3")).toBeOnTheScreen();
+    await act(async () => pendingResponse.resolve([204]));
+    await waitFor(() => expect(mockServer.history.put).toHaveLength(1));
   });
 
   it('treats a double tap as one answer, with one haptic', async () => {

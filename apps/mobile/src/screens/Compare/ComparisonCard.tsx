@@ -1,7 +1,7 @@
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { ArtworkImage } from '../../components/ArtworkImage';
@@ -13,14 +13,15 @@ import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { Visit } from '../../services/apiTypes';
 import { getFoodArtwork } from '../../theme/foodArtwork';
 import { radii, shadows, spacing } from '../../theme/layout';
+import type { TintName } from '../../theme/tints';
 
 export type CardState = 'idle' | 'chosen' | 'rejected';
 
-const SHORT_WINDOW_HEIGHT = 720;
 const TRANSITION = { duration: 180 };
 const ENTERING_APPEARANCE = { scale: 0.94, opacity: 0 };
 const APPEARANCES: Record<CardState, { scale: number; opacity: number }> = {
@@ -32,6 +33,7 @@ const APPEARANCES: Record<CardState, { scale: number; opacity: number }> = {
 interface ComparisonCardProps {
   visit: Visit;
   label: string;
+  tint: TintName;
   state: CardState;
   onPress: () => void;
 }
@@ -39,6 +41,7 @@ interface ComparisonCardProps {
 export function ComparisonCard({
   visit,
   label,
+  tint,
   state,
   onPress,
 }: ComparisonCardProps): ReactElement {
@@ -46,7 +49,7 @@ export function ComparisonCard({
   const styles = useStyles();
   const getSubtitle = useRestaurantSubtitle();
   const appearanceStyle = useAppearanceStyle(state);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const isLargeText = useIsLargeText();
   const { restaurant, photoUrl } = visit;
   const artwork = getFoodArtwork(restaurant.category, visit.dishIds[0]);
@@ -68,7 +71,7 @@ export function ComparisonCard({
         onPress={onPress}
         style={styles.fill}
       >
-        <GradientSurface tint={artwork.tint} style={styles.surface}>
+        <GradientSurface tint={tint} style={styles.surface}>
           <View style={styles.artwork}>
             <ArtworkImage artwork={artwork} size={isShortWindow ? 48 : 96} />
           </View>

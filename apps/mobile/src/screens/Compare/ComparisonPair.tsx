@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { Visit } from '../../services/apiTypes';
+import { getFoodArtwork } from '../../theme/foodArtwork';
 import { radii, spacing } from '../../theme/layout';
 import { LIMITED_FONT_SCALE } from '../../theme/typography';
 import type { Answer } from '../../utils/binaryInsertion';
 import { ComparisonCard, type CardState } from './ComparisonCard';
+import { selectOpponentTint } from './selectOpponentTint';
 
 const SEPARATOR_DIAMETER = 46;
 
@@ -34,6 +36,7 @@ export function ComparisonPair({
 }: ComparisonPairProps): ReactElement {
   const { t } = useTranslation('ranking');
   const styles = useStyles();
+  const subjectTint = getFoodArtwork(subject.restaurant.category, subject.dishIds[0]).tint;
   const subjectLabel = subject.position
     ? t('compare.previousPosition', { position: subject.position })
     : t('compare.new');
@@ -43,6 +46,7 @@ export function ComparisonPair({
       <ComparisonCard
         visit={subject}
         label={subjectLabel}
+        tint={subjectTint}
         state={answer ? CARD_STATES[answer].subject : 'idle'}
         onPress={() => onAnswer('better')}
       />
@@ -55,6 +59,7 @@ export function ComparisonPair({
         key={opponent.id}
         visit={opponent}
         label={t('compare.position', { position: opponent.position })}
+        tint={selectOpponentTint(subjectTint)}
         state={answer ? CARD_STATES[answer].opponent : 'idle'}
         onPress={() => onAnswer('worse')}
       />

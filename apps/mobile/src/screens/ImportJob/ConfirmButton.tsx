@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { showToast } from '../../components/Toast/showToast';
 import { usePlatformServices } from '../../contexts/PlatformServicesContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useConfirmImport } from '../../hooks/useImports';
 import type { ImportJob, ImportResult } from '../../services/apiTypes';
 
@@ -25,7 +24,7 @@ export function ConfirmButton({
 }: ConfirmButtonProps): ReactElement {
   const { t } = useTranslation('imports');
   const { haptics } = usePlatformServices();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const confirmImport = useConfirmImport();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -38,11 +37,7 @@ export function ConfirmButton({
         haptics.trigger('success');
       }
     } catch (error) {
-      showToast({
-        type: 'error',
-        title: t('review.confirmFailed'),
-        message: getErrorMessage(error),
-      });
+      showErrorToast(t('review.confirmFailed'), error);
     } finally {
       setIsConfirming(false);
     }

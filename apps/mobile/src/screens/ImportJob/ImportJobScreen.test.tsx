@@ -5,6 +5,7 @@ import { createDeferred } from '../../../test/deferred';
 import { createImportItem, createImportJob, IMPORT_ID } from '../../../test/imports';
 import { mockServer } from '../../../test/mockServer';
 import { navigateTo, renderApp } from '../../../test/renderApp';
+import * as checkboxModule from '../../components/Checkbox';
 import type { ImportJob } from '../../services/apiTypes';
 
 const JOB_PATH = `/imports/${IMPORT_ID}`;
@@ -71,4 +72,22 @@ it('shows a list without items as empty, not as failed', async () => {
   await openJob({ items: [] });
 
   expect(await screen.findByText('This list is empty')).toBeOnTheScreen();
+});
+
+it('renders only the pressed row of 10,000 items, before and after the save', async () => {
+  const renderCheckbox = jest.spyOn(checkboxModule, 'Checkbox');
+  const items = Array.from({ length: 10_000 }, (_, index) =>
+    createImportItem({ index, name: `Item ${index}` }),
+  );
+  const savedItem = { ...items[1], isSelected: false, address: 'Saved address' };
+  mockServer.onPatch(`${JOB_PATH}/items`).reply(200, { items: [savedItem], restaurants: [] });
+  await openJob({ items });
+  const checkbox = await screen.findByRole('checkbox', { name: 'Item 1' });
+  renderCheckbox.mockClear();
+
+  fireEvent.press(checkbox);
+  await screen.findByText('Saved address');
+
+  const renderedLabels = renderCheckbox.mock.calls.map(([{ label }]) => label);
+  expect(new Set(renderedLabels)).toEqual(new Set(['Item 1']));
 });

@@ -39,7 +39,11 @@ export function ImportJobScreen({ navigation, route }: RootScreenProps<'ImportJo
       merge: true,
     });
 
-  const startRanking = () => navigation.replace('UnrankedQueue');
+  // The queue opens over My Ranking, so that closing it shows what was ranked.
+  const startRanking = () => {
+    navigation.popTo('Tabs', { screen: 'MyRanking' });
+    navigation.navigate('UnrankedQueue');
+  };
 
   if (result) {
     return (

@@ -35,11 +35,14 @@ export function ReviewControls({
   const bulkSelection = getBulkSelection(visibleItems);
   const canAcceptAll =
     counts.acceptableSuggestionCount > 0 && filter !== 'matched' && filter !== 'new';
+  const isFilterOffered = (value: ReviewFilter) =>
+    value === filter ||
+    (counts.byFilter[value] > 0 && (hasUnresolvedFilter || value !== 'unresolved'));
 
   return (
     <>
       <ChipRow>
-        {FILTERS.filter((value) => hasUnresolvedFilter || value !== 'unresolved').map((value) => (
+        {FILTERS.filter(isFilterOffered).map((value) => (
           <Chip
             key={value}
             role="radio"

@@ -2,8 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/Toast/showToast';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { getImportJobKey, IMPORT_TIMEOUT_MS, importListKey } from '../../hooks/useImports';
 import { api } from '../../services/api';
 import type { ImportChanges, ImportJob } from '../../services/apiTypes';
@@ -21,7 +20,7 @@ interface ReviewEdits {
 /** Shows each edit at once and saves the edits in order. A failed edit is dropped with a toast. */
 export function useReviewEdits(savedJob: ImportJob): ReviewEdits {
   const { t } = useTranslation('imports');
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const queryClient = useQueryClient();
   const [unsavedEdits, setUnsavedEdits] = useState<ReviewEdit[]>([]);
   const activeSavesRef = useRef(new Set<Promise<boolean>>());
@@ -39,7 +38,7 @@ export function useReviewEdits(savedJob: ImportJob): ReviewEdits {
       }
     },
     onError: (error) => {
-      showToast({ type: 'error', title: t('review.saveFailed'), message: getErrorMessage(error) });
+      showErrorToast(t('review.saveFailed'), error);
       // After a timeout the server may have applied the edit.
       void queryClient.invalidateQueries({ queryKey });
     },

@@ -8,9 +8,8 @@ import { DividedRows } from '../../components/DividedRows';
 import { ErrorState } from '../../components/ErrorState';
 import { RowListSkeleton } from '../../components/RowListSkeleton';
 import { SectionHeader } from '../../components/SectionHeader';
-import { showToast } from '../../components/Toast/showToast';
 import { useConfirm } from '../../contexts/ConfirmContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useDeleteImport } from '../../hooks/useImports';
 import type { ImportSummary } from '../../services/apiTypes';
 import { spacing } from '../../theme/layout';
@@ -25,7 +24,7 @@ interface ImportHistoryProps {
 export function ImportHistory({ query, onOpen }: ImportHistoryProps): ReactNode {
   const { t } = useTranslation(['imports', 'common']);
   const confirm = useConfirm();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const deleteImport = useDeleteImport();
 
   const handleDelete = async (importId: string) => {
@@ -41,11 +40,7 @@ export function ImportHistory({ query, onOpen }: ImportHistoryProps): ReactNode 
     try {
       await deleteImport.mutateAsync(importId);
     } catch (error) {
-      showToast({
-        type: 'error',
-        title: t('history.deleteFailed'),
-        message: getErrorMessage(error),
-      });
+      showErrorToast(t('history.deleteFailed'), error);
     }
   };
 

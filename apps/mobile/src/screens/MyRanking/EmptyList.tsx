@@ -7,11 +7,12 @@ import { illustrations } from '../../theme/artwork';
 import type { ListName } from './listItems';
 
 interface EmptyListProps {
-  listName: ListName;
+  /** `pending` is an Unranked list without visits whose queue still has import items. */
+  variant: ListName | 'pending';
   layout: EmptyStateLayout;
 }
 
-export function EmptyList({ listName, layout }: EmptyListProps): ReactElement {
+export function EmptyList({ variant, layout }: EmptyListProps): ReactElement {
   const { t } = useTranslation('ranking');
   const navigation = useRootNavigation();
   const openSearch = () => navigation.navigate('Search');
@@ -19,13 +20,14 @@ export function EmptyList({ listName, layout }: EmptyListProps): ReactElement {
     label: t('importFavourites'),
     onPress: () => navigation.navigate('ImportSource'),
   };
-  const propsByList = {
+  const propsByVariant = {
     ranked: {
       artwork: illustrations.ranking,
       action: { label: t('addRestaurant'), onPress: openSearch },
       secondaryAction: importAction,
     },
     unranked: { artwork: illustrations.inbox, action: importAction },
+    pending: { artwork: illustrations.location },
     favourites: {
       artwork: illustrations.favourite,
       action: { label: t('empty.favourites.action'), onPress: openSearch },
@@ -35,9 +37,9 @@ export function EmptyList({ listName, layout }: EmptyListProps): ReactElement {
   return (
     <EmptyState
       layout={layout}
-      title={t(`empty.${listName}.title`)}
-      message={t(`empty.${listName}.message`)}
-      {...propsByList[listName]}
+      title={t(`empty.${variant}.title`)}
+      message={t(`empty.${variant}.message`)}
+      {...propsByVariant[variant]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
@@ -16,7 +16,7 @@ interface FilterChipsProps {
   onChange: (filter: ListFilter) => void;
 }
 
-export function FilterChips({ items, filter, onChange }: FilterChipsProps): ReactElement {
+function FilterChipsContent({ items, filter, onChange }: FilterChipsProps): ReactElement {
   const { t } = useTranslation(['ranking', 'common']);
   const { formatCategory } = useFormatters();
   const localizeName = useLocalizedName();
@@ -83,3 +83,6 @@ export function FilterChips({ items, filter, onChange }: FilterChipsProps): Reac
     </>
   );
 }
+
+/** Memoised, because it groups every item when it renders. */
+export const FilterChips = memo(FilterChipsContent);

@@ -1,58 +1,49 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
-import { useSetFavourite } from '../../hooks/useFavourites';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import type { Visit } from '../../services/apiTypes';
 import { illustrations } from '../../theme/artwork';
 import { spacing } from '../../theme/layout';
-import { EmptyList } from './EmptyList';
 import { FilterChips } from './FilterChips';
-import { EMPTY_FILTER, filterItems, type ListItem, type ListName } from './listItems';
+import { EMPTY_FILTER, filterItems, type ListItem } from './listItems';
 import { ListRow } from './ListRow';
 import { VisitActionSheet } from './VisitActionSheet';
 
 interface FilteredListProps {
-  listName: ListName;
   items: ListItem[];
   header: ReactNode;
+  /** Shown when `items` is empty, whatever the filter. */
+  emptyState: ReactElement;
   onRefresh: () => Promise<unknown>;
 }
 
 export function FilteredList({
-  listName,
   items,
   header,
+  emptyState,
   onRefresh,
 }: FilteredListProps): ReactElement {
   const { t } = useTranslation('ranking');
-  const setFavourite = useSetFavourite();
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useBottomInset() + spacing.lg;
   const [filter, setFilter] = useState(EMPTY_FILTER);
   // The visit outlives isOpen, so that the sheet keeps its content while it closes.
   const [menu, setMenu] = useState<{ isOpen: boolean; visit?: Visit }>({ isOpen: false });
   const visibleItems = useMemo(() => filterItems(items, filter), [items, filter]);
-
-  function handleAction({ restaurant, visit }: ListItem) {
-    if (visit) {
-      setMenu({ isOpen: true, visit });
-    } else {
-      setFavourite(restaurant, false);
-    }
-  }
+  const openMenu = useCallback((visit: Visit) => setMenu({ isOpen: true, visit }), []);
 
   return (
     <>
       <FlashList
         data={visibleItems}
         keyExtractor={(item) => item.restaurant.id}
-        renderItem={({ item }) => <ListRow item={item} onAction={handleAction} />}
+        renderItem={({ item }) => <ListRow {...item} onOpenMenu={openMenu} />}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -62,7 +53,7 @@ export function FilteredList({
         }
         ListEmptyComponent={
           items.length === 0 ? (
-            <EmptyList listName={listName} layout="list" />
+            emptyState
           ) : (
             <EmptyState
               layout="list"

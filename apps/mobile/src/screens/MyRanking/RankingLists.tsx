@@ -37,7 +37,7 @@ export function RankingLists({ ranking, refetchVisits }: RankingListsProps): Rea
 
   const hasAnyItem = ranking.ranked.length + queueLength + (favourites.data?.length ?? 0) > 0;
   if (!hasAnyItem && listName === 'ranked') {
-    return <EmptyList listName="ranked" layout="screen" />;
+    return <EmptyList variant="ranked" layout="screen" />;
   }
 
   function renderList() {
@@ -46,9 +46,14 @@ export function RankingLists({ ranking, refetchVisits }: RankingListsProps): Rea
       return (
         <FilteredList
           key={listName}
-          listName={listName}
           items={items}
           header={hasQueueCard && <QueueCard queueLength={queueLength} />}
+          emptyState={
+            <EmptyList
+              variant={listName === 'unranked' && queueLength > 0 ? 'pending' : listName}
+              layout="list"
+            />
+          }
           onRefresh={() => Promise.all([refetchVisits(), favourites.refetch()])}
         />
       );

@@ -6,9 +6,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '../../components/Sheet/ActionSheet';
+import { useVisitRemoval } from '../../hooks/useVisitRemoval';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { Visit } from '../../services/apiTypes';
-import { useVisitRemoval } from './useVisitRemoval';
 
 interface VisitActionSheetProps {
   isOpen: boolean;

@@ -13,7 +13,7 @@ import { ImportSuggestionRow } from '../../components/ImportSuggestionRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast/showToast';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   useDeselectPendingImportItem,
@@ -42,7 +42,7 @@ export function PendingItemStep({
 }: PendingItemStepProps): ReactElement {
   const { t } = useTranslation('imports');
   const { formatCategory } = useFormatters();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const resolveItem = useResolvePendingImportItem();
   const deselectItem = useDeselectPendingImportItem();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -63,13 +63,19 @@ export function PendingItemStep({
       showToast({ type: 'success', title: successTitle, message: item.name });
       return true;
     } catch (error) {
-      showToast({ type: 'error', title: t('queue.saveFailed'), message: getErrorMessage(error) });
+      showErrorToast(t('queue.saveFailed'), error);
       return false;
     }
   };
 
   const saveVisit = async (resolution: ImportItemResolution) => {
     await reportSave(resolveItem.mutateAsync({ pendingItem, resolution }), t('queue.located'));
+  };
+
+  const linkSuggestion = (restaurantId: string) => {
+    if (!isSaving) {
+      void saveVisit({ restaurantId });
+    }
   };
 
   const saveFavourite = async (resolution: ImportItemResolution) => {
@@ -137,7 +143,7 @@ export function PendingItemStep({
                     key={restaurant.id}
                     item={item}
                     restaurant={restaurant}
-                    onPress={() => saveVisit({ restaurantId: restaurant.id })}
+                    onPress={() => linkSuggestion(restaurant.id)}
                   />
                 ))}
               </DividedRows>

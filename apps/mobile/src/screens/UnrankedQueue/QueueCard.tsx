@@ -6,6 +6,7 @@ import { GradientSurface } from '../../components/GradientSurface';
 import { PopIn } from '../../components/PopIn';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Artwork } from '../../theme/artwork';
 import { spacing } from '../../theme/layout';
 
@@ -26,40 +27,44 @@ export function QueueCard({
   badge,
   children,
 }: QueueCardProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+
   return (
     <GradientSurface tint={artwork.tint} style={styles.card}>
-      {badge ? <StatusPill tone="overlay" label={badge} style={styles.badge} /> : null}
-      <PopIn>
-        <ArtworkImage artwork={artwork} size={96} />
-      </PopIn>
-      <View style={styles.texts}>
-        <Text variant="heading" role="heading" align="center">
-          {name}
-        </Text>
-        {details ? (
-          <Text color="secondaryText" align="center">
-            {details}
+      {badge ? <StatusPill tone="overlay" label={badge} /> : null}
+      <View style={styles.content}>
+        <PopIn>
+          <ArtworkImage artwork={artwork} size={isShortWindow ? 56 : 120} />
+        </PopIn>
+        <View style={styles.texts}>
+          <Text variant="heading" role="heading" align="center">
+            {name}
           </Text>
-        ) : null}
-        {address ? (
-          <Text variant="metadata" color="secondaryText" align="center">
-            {address}
-          </Text>
-        ) : null}
+          {details ? (
+            <Text color="secondaryText" align="center">
+              {details}
+            </Text>
+          ) : null}
+          {address ? (
+            <Text variant="metadata" color="secondaryText" align="center">
+              {address}
+            </Text>
+          ) : null}
+        </View>
+        {children}
       </View>
-      {children}
     </GradientSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { flexGrow: 1, padding: spacing.md },
+  content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingBottom: spacing.sm,
   },
-  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   texts: { alignSelf: 'stretch', gap: 2 },
 });

@@ -9,12 +9,9 @@ import { DishPicker } from '../../components/DishPicker/DishPicker';
 import { IconNote } from '../../components/IconNote';
 import { PublicationFields, type Publication } from '../../components/PublicationFields';
 import { Screen } from '../../components/Screen';
-import { showToast } from '../../components/Toast/showToast';
-import { useConfirm } from '../../contexts/ConfirmContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
-import { useRemoveVisit } from '../../hooks/useVisitMutations';
+import { VisitHeader } from '../../components/VisitForm/VisitHeader';
+import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
+import { useVisitRemoval } from '../../hooks/useVisitRemoval';
 import type { RankingOptions } from '../../navigation/routes/ranking';
 import type { Visit } from '../../services/apiTypes';
 import { getFoodArtwork } from '../../theme/foodArtwork';
@@ -42,12 +39,9 @@ export function VisitStep({
   onRank,
   onNotVisited,
 }: VisitStepProps): ReactElement {
-  const { t } = useTranslation(['imports', 'ranking']);
-  const { formatCategory } = useFormatters();
-  const localizeName = useLocalizedName();
-  const getErrorMessage = useErrorMessage();
-  const confirm = useConfirm();
-  const removeVisit = useRemoveVisit();
+  const { t } = useTranslation('imports');
+  const getSubtitle = useRestaurantSubtitle();
+  const removal = useVisitRemoval();
   const { restaurant } = visit;
   const [dishIds, setDishIds] = useState(visit.dishIds);
   const [publication, setPublication] = useState<Publication>({
@@ -55,6 +49,7 @@ export function VisitStep({
     category: restaurant.category,
   });
   const publicName = publication.name.trim();
+  const distance = distanceMeters === undefined ? undefined : formatDistance(distanceMeters);
 
   const handleRank = () => {
     Keyboard.dismiss();
@@ -65,23 +60,9 @@ export function VisitStep({
     );
   };
 
-  const confirmContentLoss = () =>
-    confirm({
-      title: t('ranking:removal.moveTitle', { name: restaurant.name }),
-      message: t('ranking:removal.moveMessage'),
-      confirmLabel: t('ranking:removal.moveConfirm'),
-    });
-
   const handleNotVisited = async () => {
-    if ((visit.note || visit.photoUrl) && !(await confirmContentLoss())) {
-      return;
-    }
-    try {
-      await removeVisit.mutateAsync({ visitId: visit.id, shouldAddFavourite: true });
-      showToast({ type: 'success', title: t('queue.movedToFavourites'), message: restaurant.name });
+    if (await removal.moveToFavourites(visit)) {
       onNotVisited();
-    } catch (error) {
-      showToast({ type: 'error', title: t('queue.saveFailed'), message: getErrorMessage(error) });
     }
   };
 
@@ -95,35 +76,46 @@ export function VisitStep({
             <Button
               variant="secondary"
               label={t('queue.notVisited')}
-              isLoading={removeVisit.isPending}
+              isLoading={removal.isPending}
               onPress={handleNotVisited}
             />
             <Button
               label={t('queue.rank')}
-              isDisabled={publicName === '' || removeVisit.isPending}
+              isDisabled={publicName === '' || removal.isPending}
               onPress={handleRank}
             />
           </ButtonRow>
         </>
       }
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <QueueCard
-          artwork={getFoodArtwork(publication.category, dishIds[0])}
-          name={restaurant.name}
-          details={joinMetadata(
-            formatCategory(publication.category),
-            localizeName(restaurant.neighbourhood.name),
-          )}
-          address={restaurant.address}
-          badge={distanceMeters === undefined ? undefined : formatDistance(distanceMeters)}
-        >
-          {visit.memo ? (
-            <IconNote icon={faLock} text={t('queue.memo', { memo: visit.memo })} />
-          ) : null}
-        </QueueCard>
-        {!restaurant.isPublic && (
-          <PublicationFields value={publication} onChange={setPublication} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      >
+        {restaurant.isPublic ? (
+          <QueueCard
+            artwork={getFoodArtwork(restaurant.category, dishIds[0])}
+            name={restaurant.name}
+            details={getSubtitle(restaurant)}
+            address={restaurant.address}
+            badge={distance}
+          >
+            {visit.memo ? (
+              <IconNote icon={faLock} text={t('queue.memo', { memo: visit.memo })} />
+            ) : null}
+          </QueueCard>
+        ) : (
+          // The compact header keeps the name field above the keyboard and the categories in view.
+          <>
+            <VisitHeader
+              restaurant={{ ...restaurant, category: publication.category }}
+              dishId={dishIds[0]}
+              memo={visit.memo}
+              caption={joinMetadata(distance, restaurant.address)}
+            />
+            <PublicationFields value={publication} onChange={setPublication} />
+          </>
         )}
         <DishPicker
           restaurantId={restaurant.id}

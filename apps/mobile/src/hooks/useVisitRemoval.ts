@@ -1,31 +1,34 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/Toast/showToast';
-import { useConfirm } from '../../contexts/ConfirmContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useRemoveVisit } from '../../hooks/useVisitMutations';
-import type { Visit } from '../../services/apiTypes';
+import { showToast } from '../components/Toast/showToast';
+import { useConfirm } from '../contexts/ConfirmContext';
+import type { Visit } from '../services/apiTypes';
+import { useErrorToast } from './useErrorToast';
+import { useRemoveVisit } from './useVisitMutations';
 
+/** Both actions report their outcome in a toast, and resolve to whether the visit was removed. */
 interface VisitRemoval {
-  confirmAndRemove: (visit: Visit) => Promise<void>;
+  confirmAndRemove: (visit: Visit) => Promise<boolean>;
   /** Asks first only if the visit has text or a photo to lose. */
-  moveToFavourites: (visit: Visit) => Promise<void>;
+  moveToFavourites: (visit: Visit) => Promise<boolean>;
+  isPending: boolean;
 }
 
 export function useVisitRemoval(): VisitRemoval {
   const { t } = useTranslation(['ranking', 'common']);
   const confirm = useConfirm();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const removal = useRemoveVisit();
 
   async function removeVisit({ id, restaurant: { name } }: Visit, shouldAddFavourite: boolean) {
     try {
       await removal.mutateAsync({ visitId: id, shouldAddFavourite });
-      const title = t(shouldAddFavourite ? 'removal.moved' : 'removal.removed', { name });
-      showToast({ type: 'success', title });
+      const title = t(shouldAddFavourite ? 'removal.moved' : 'removal.removed');
+      showToast({ type: 'success', title, message: name });
+      return true;
     } catch (error) {
-      const title = t('removal.failed', { name });
-      showToast({ type: 'error', title, message: getErrorMessage(error) });
+      showErrorToast(t(shouldAddFavourite ? 'removal.moveFailed' : 'removal.failed'), error);
+      return false;
     }
   }
 
@@ -36,9 +39,7 @@ export function useVisitRemoval(): VisitRemoval {
       confirmLabel: t('common:actions.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) {
-      await removeVisit(visit, false);
-    }
+    return isConfirmed && removeVisit(visit, false);
   }
 
   async function moveToFavourites(visit: Visit) {
@@ -50,10 +51,8 @@ export function useVisitRemoval(): VisitRemoval {
         message: t('removal.moveMessage'),
         confirmLabel: t('removal.moveConfirm'),
       }));
-    if (isConfirmed) {
-      await removeVisit(visit, true);
-    }
+    return isConfirmed && removeVisit(visit, true);
   }
 
-  return { confirmAndRemove, moveToFavourites };
+  return { confirmAndRemove, moveToFavourites, isPending: removal.isPending };
 }
