@@ -8,11 +8,10 @@ import {
   importFile,
   importLink,
   listVisitNames,
+  NO_POSITION,
   openImportSources,
 } from './support/imports';
 import { createRestaurant } from './support/restaurants';
-
-const NO_POSITION = { lat: 0, lng: 0 };
 
 function getRow(page: Page, name: string) {
   return page.getByRole('group', { name, exact: true });

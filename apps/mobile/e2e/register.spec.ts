@@ -1,17 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { expect, test } from './support/fixtures';
-import { openRegister } from './support/rankingFlow';
+import { choosePhoto, openRegister } from './support/rankingFlow';
 import { createRestaurant, listRankedVisits } from './support/restaurants';
 
 const NOTE = 'Deep broth, order the dumplings';
-
-async function choosePhoto(page: Page, buffer: Buffer) {
-  await page.getByRole('button', { name: 'Add a photo' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles({ name: 'meal.png', mimeType: 'image/png', buffer });
-}
 
 test.beforeEach(async ({ page, user, origin, openApp }) => {
   const name = `Golmok ${Date.now().toString(36)}`;

@@ -7,12 +7,11 @@ import {
   getButton,
   importFile,
   listVisitNames,
+  NO_POSITION,
   type SavedPlace,
 } from './support/imports';
 import { createRestaurants, createVisit, listRankedVisits } from './support/restaurants';
 import type { TestUser } from './support/users';
-
-const NO_POSITION = { lat: 0, lng: 0 };
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
@@ -120,6 +119,21 @@ test('publishes the confirmed name of an imported restaurant', async ({
   await getButton(page, 'Rank it').click();
 
   await expect.poll(() => listVisitNames(user, 'ranked')).toEqual(['Yeonnam Pasta']);
+});
+
+test('returns to My Ranking when it is closed after an import', async ({
+  page,
+  openApp,
+  user,
+  origin,
+}) => {
+  await openApp({ user });
+  await importAndStartRanking(page, [{ name: 'Corner Bistro', ...origin }]);
+  await expect(getHeading(page, 'Corner Bistro')).toBeVisible();
+
+  await getButton(page, 'Close').click();
+
+  await expect(getHeading(page, 'My Ranking')).toBeVisible();
 });
 
 test('lists an item without a position last and asks for its pin when it is ranked', async ({

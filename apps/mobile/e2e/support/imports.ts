@@ -11,7 +11,10 @@ export interface ExportFile {
   buffer: Buffer;
 }
 
-/** Returns a Takeout `Saved Places.json`. A place at (0, 0) has no position. */
+/** The coordinates that Takeout writes for a missing position. */
+export const NO_POSITION: Coordinates = { lat: 0, lng: 0 };
+
+/** Returns a Takeout `Saved Places.json`. */
 export function buildGoogleExport(places: SavedPlace[]): ExportFile {
   const features = places.map(({ name, lat, lng }) => ({
     type: 'Feature',

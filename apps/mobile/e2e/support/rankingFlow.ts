@@ -5,8 +5,19 @@ export async function openRegister(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name: 'Ranking' }).click();
   await page.getByRole('button', { name: 'Add a restaurant' }).first().click();
   await page.getByRole('searchbox').fill(name);
-  await page.getByRole('button', { name: `I've been here: ${name}` }).click();
+  // Nearby results come first, so another test's restaurant of the same name comes later.
+  await page
+    .getByRole('button', { name: `I've been here: ${name}` })
+    .first()
+    .click();
   await expect(page.getByRole('textbox', { name: 'Note' })).toBeVisible();
+}
+
+export async function choosePhoto(page: Page, buffer: Buffer): Promise<void> {
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await (await fileChooser).setFiles({ name: 'meal.png', mimeType: 'image/png', buffer });
 }
 
 /** Opens Compare for a restaurant that the user has not visited. */
