@@ -14,6 +14,7 @@ import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast/showToast';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { RankingOptions } from '../../navigation/routes/ranking';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { Visit } from '../../services/apiTypes';
@@ -41,6 +42,7 @@ export function CompareFlow({
 }: CompareFlowProps): ReactElement {
   const { t } = useTranslation(['ranking', 'common']);
   const navigation = useRootNavigation();
+  const isShortWindow = useIsShortWindow();
   const [comparisonSet] = useState(() => ({
     subject: applyUpdateFields(visit, options),
     opponents: rankedVisits.filter(({ id }) => id !== visit.id),
@@ -107,7 +109,12 @@ export function CompareFlow({
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <ProgressBar value={pair.number} max={maxPairCount} label={progressLabel} />
-        <Text variant="title" role="heading" align="center" style={styles.question}>
+        <Text
+          variant={isShortWindow ? 'heading' : 'title'}
+          role="heading"
+          align="center"
+          style={isShortWindow ? styles.shortQuestion : styles.question}
+        >
           {t('compare.question')}
         </Text>
         <ComparisonPair
@@ -122,6 +129,7 @@ export function CompareFlow({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
   question: { marginTop: spacing.xl, marginBottom: spacing.lg },
+  shortQuestion: { marginVertical: spacing.md },
 });

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { createAccount } from '../../../test/accounts';
 import { createDeferred } from '../../../test/deferred';
+import { describeOnPlatform } from '../../../test/describeOnPlatform';
 import { createFakePlatformServices } from '../../../test/fakePlatformServices';
 import { mockServer } from '../../../test/mockServer';
 import { navigateTo, renderApp } from '../../../test/renderApp';
@@ -80,5 +82,17 @@ describe('CompareScreen', () => {
 
     await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Home'));
     await waitFor(() => expect(mockServer.history.put).toHaveLength(1));
+  });
+});
+
+describeOnPlatform('android', () => {
+  it('says where the unfinished visit is kept when Back closes Compare', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openCompare();
+    const handleBack = addEventListener.mock.lastCall?.[1];
+
+    await act(async () => handleBack?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(await screen.findByText('Kept under Unranked')).toBeOnTheScreen();
   });
 });

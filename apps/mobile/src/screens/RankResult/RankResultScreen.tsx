@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { VisitPlaceholder } from '../../components/VisitPlaceholder';
@@ -38,14 +39,14 @@ export function RankResultScreen({
   return (
     <Screen
       footer={
-        <>
-          <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+        <ButtonRow>
           <Button
             variant="secondary"
             label={t('result.viewRanking')}
             onPress={() => navigation.popTo('Tabs', { screen: 'MyRanking' })}
           />
-        </>
+          <Button label={t('common:actions.done')} onPress={navigation.goBack} />
+        </ButtonRow>
       }
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -63,5 +64,11 @@ export function RankResultScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.gutter },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
 });

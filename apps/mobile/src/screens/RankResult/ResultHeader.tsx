@@ -8,6 +8,7 @@ import { PopIn } from '../../components/PopIn';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { illustrations } from '../../theme/artwork';
 import { getFoodArtwork } from '../../theme/foodArtwork';
@@ -24,6 +25,7 @@ export function ResultHeader({ visit, rankedVisits }: ResultHeaderProps): ReactE
   const { t } = useTranslation(['ranking', 'common']);
   const { formatCategory } = useFormatters();
   const localizeName = useLocalizedName();
+  const isShortWindow = useIsShortWindow();
   const { position, restaurant } = visit;
   const { category, neighbourhood } = restaurant;
   const isOnlyVisit = rankedVisits.length === 1;
@@ -44,9 +46,12 @@ export function ResultHeader({ visit, rankedVisits }: ResultHeaderProps): ReactE
   }
 
   return (
-    <GradientSurface tint={artwork.tint} style={styles.header}>
+    <GradientSurface
+      tint={artwork.tint}
+      style={[styles.header, isShortWindow && styles.shortHeader]}
+    >
       <PopIn>
-        <ArtworkImage artwork={artwork} size={96} />
+        <ArtworkImage artwork={artwork} size={isShortWindow ? 48 : 96} />
       </PopIn>
       <Text variant="title" role="heading" align="center" style={styles.title}>
         {getTitle()}
@@ -78,6 +83,7 @@ export function ResultHeader({ visit, rankedVisits }: ResultHeaderProps): ReactE
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
+  shortHeader: { padding: spacing.md },
   title: { marginTop: spacing.xs },
   scopes: {
     flexDirection: 'row',

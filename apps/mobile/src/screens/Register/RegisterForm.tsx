@@ -14,6 +14,7 @@ import { VisitFields } from '../../components/VisitForm/VisitFields';
 import { VisitHeader } from '../../components/VisitForm/VisitHeader';
 import { useAuth } from '../../contexts/AuthContext';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCreateVisit } from '../../hooks/useVisitMutations';
@@ -32,6 +33,7 @@ export function RegisterForm({ restaurant, visit }: RegisterFormProps): ReactEle
   const navigation = useRootNavigation();
   const { account } = useAuth();
   const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isOffline = useIsOffline();
   const createVisit = useCreateVisit();
   const draft = useVisitDraft(visit);
@@ -74,7 +76,8 @@ export function RegisterForm({ restaurant, visit }: RegisterFormProps): ReactEle
     }
   }
 
-  // Beside the button the notice is always in view, but at large text it would fill the screen.
+  // Beside the button the notice is in view, but large text or the keyboard leaves no room there.
+  const isSwitchInFooter = !isLargeText && !isKeyboardVisible;
   const postSwitch = (
     <SwitchRow
       label={t('register.post')}
@@ -98,7 +101,7 @@ export function RegisterForm({ restaurant, visit }: RegisterFormProps): ReactEle
           ) : (
             <SaveNotice needsConnection={needsConnection} error={createVisit.error} />
           )}
-          {!isLargeText && postSwitch}
+          {isSwitchInFooter && postSwitch}
           <Button
             label={t('register.submit')}
             isLoading={createVisit.isPending}
@@ -118,7 +121,7 @@ export function RegisterForm({ restaurant, visit }: RegisterFormProps): ReactEle
           <PublicationFields value={publication} onChange={setPublication} />
         )}
         <VisitFields restaurant={confirmedRestaurant} draft={draft} />
-        {isLargeText && postSwitch}
+        {!isSwitchInFooter && postSwitch}
       </ScreenScrollView>
     </Screen>
   );

@@ -10,6 +10,7 @@ import { IconNote } from '../../components/IconNote';
 import { PublicationFields, type Publication } from '../../components/PublicationFields';
 import { Screen } from '../../components/Screen';
 import { VisitHeader } from '../../components/VisitForm/VisitHeader';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import { useVisitRemoval } from '../../hooks/useVisitRemoval';
 import type { RankingOptions } from '../../navigation/routes/ranking';
@@ -22,7 +23,7 @@ import { QueueCard } from './QueueCard';
 
 interface VisitStepProps {
   header: ReactNode;
-  /** Stays above the buttons, so that nothing is posted with the toggle out of sight. */
+  /** Shown above the buttons, except while the keyboard needs the room. */
   postToggle: ReactNode;
   visit: Visit;
   distanceMeters: number | undefined;
@@ -41,6 +42,7 @@ export function VisitStep({
 }: VisitStepProps): ReactElement {
   const { t } = useTranslation('imports');
   const getSubtitle = useRestaurantSubtitle();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const removal = useVisitRemoval();
   const { restaurant } = visit;
   const [dishIds, setDishIds] = useState(visit.dishIds);
@@ -71,7 +73,7 @@ export function VisitStep({
       header={header}
       footer={
         <>
-          {postToggle}
+          {!isKeyboardVisible && postToggle}
           <ButtonRow>
             <Button
               variant="secondary"
