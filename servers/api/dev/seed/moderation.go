@@ -16,7 +16,7 @@ import (
 )
 
 // firstReporterIndex skips the test logins.
-const firstReporterIndex = 2
+const firstReporterIndex = testLoginCount
 
 var reportedPosts = []struct {
 	nickname string

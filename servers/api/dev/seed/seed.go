@@ -36,7 +36,8 @@ func FillIfEmpty(ctx context.Context, db *database.DB, services httpapi.Services
 	seeder := &seeder{db: db, services: services, setTime: setTime, random: rand.New(rand.NewPCG(1, 1))}
 	steps := []func(context.Context) error{
 		seeder.createRestaurants, seeder.createDiners, seeder.storeHistory, seeder.storeRatings, seeder.awardBadges,
-		seeder.createPosts, seeder.likePosts, seeder.followDiners, seeder.fillModerationQueue, services.Similarity.RecomputeAll,
+		seeder.createPosts, seeder.likePosts, seeder.followDiners, seeder.fillModerationQueue, seeder.fillTestLogins,
+		services.Similarity.RecomputeAll,
 	}
 	return db.RunInTransaction(ctx, func(ctx context.Context) error {
 		for _, step := range steps {

@@ -2,6 +2,7 @@ package seed
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -56,8 +57,12 @@ func (seeder *seeder) followDiners(ctx context.Context) error {
 	return nil
 }
 
+// awardBadges dates each diner's badges at the diner's latest visit.
 func (seeder *seeder) awardBadges(ctx context.Context) error {
+	defer func() { seeder.setTime(time.Now()) }()
 	for _, diner := range seeder.diners {
+		latestVisit := slices.MaxFunc(diner.visits, func(left, right *fictionalVisit) int { return left.createdAt.Compare(right.createdAt) })
+		seeder.setTime(latestVisit.createdAt)
 		if err := seeder.services.Ranking.Badges.AwardBadges(ctx, diner.id, uuid.New()); err != nil {
 			return err
 		}

@@ -35,7 +35,7 @@ func (seeder *seeder) storeHistory(ctx context.Context) error {
 	for _, visit := range seeder.visits {
 		visitRows = append(visitRows, visitRow{
 			ID: visit.id, UserID: visit.diner.id, RestaurantID: visit.restaurant.id, Status: "ranked",
-			Position: slices.Index(visit.diner.ranking, visit) + 1, Note: selectNote(seeder.random, visit.enjoyment), CreatedAt: visit.createdAt,
+			Position: slices.Index(visit.diner.ranking, visit) + 1, Note: selectNote(seeder.random, visit), CreatedAt: visit.createdAt,
 		})
 		menu := visit.restaurant.kind.dishIDs
 		for _, dishID := range menu[:1+seeder.random.IntN(len(menu))] {
