@@ -13,8 +13,10 @@ import (
 )
 
 const (
-	dinerCount     = 60
-	visitsPerDiner = 30
+	dinerCount = 60
+	// A diner has minVisitCount visits, plus fewer than visitCountRange more.
+	minVisitCount   = 21
+	visitCountRange = 23
 )
 
 // The test logins. NewcomerEmail has no account until it signs in.
@@ -26,19 +28,48 @@ const (
 
 // taste is a diner's preference for some categories, in units of a restaurant's quality.
 type taste struct {
-	nicknamePrefixes []string
-	categoryBonuses  map[catalog.Category]float64
+	// nicknames has one entry for each diner with this taste.
+	nicknames       []string
+	categoryBonuses map[catalog.Category]float64
 }
 
 var tastes = []taste{
-	{[]string{"noodle", "mandu", "broth"}, map[catalog.Category]float64{catalog.CategoryNoodles: 1.8, catalog.CategoryChinese: 1, catalog.CategoryCafe: -1}},
-	{[]string{"galbi", "grill", "ssam"}, map[catalog.Category]float64{catalog.CategoryMeat: 2, catalog.CategoryBar: 1, catalog.CategorySeafood: -1}},
-	{[]string{"latte", "pasta", "brunch"}, map[catalog.Category]float64{catalog.CategoryCafe: 2, catalog.CategoryWestern: 1.5, catalog.CategoryKorean: -1}},
-	{[]string{"sake", "sushi", "midnight"}, map[catalog.Category]float64{catalog.CategoryIzakaya: 2, catalog.CategoryJapanese: 1.5, catalog.CategorySeafood: 1}},
-	{[]string{"gukbap", "kimchi", "banchan"}, map[catalog.Category]float64{catalog.CategoryKorean: 1.5, catalog.CategoryWestern: -1.5}},
+	{
+		nicknames: []string{
+			"noodle_walker", "mandu_fan", "면치기장인", "broth_diary", "slurp.seoul", "평냉러버",
+			"hana_eats", "wok_and_roll", "곱빼기요정", "extra_noodles", "jun_lunchlog", "후루룩일기",
+		},
+		categoryBonuses: map[catalog.Category]float64{catalog.CategoryNoodles: 1.8, catalog.CategoryChinese: 1, catalog.CategoryCafe: -1},
+	},
+	{
+		nicknames: []string{
+			"galbi_scout", "고기굽는곰", "ssam_sam", "charcoal_kim", "삼겹살연구소", "tongs_please",
+			"dohyun.eats", "불판지기", "medium_rare_min", "one_more_round", "회식반장", "smoky_sleeves",
+		},
+		categoryBonuses: map[catalog.Category]float64{catalog.CategoryMeat: 2, catalog.CategoryBar: 1, catalog.CategorySeafood: -1},
+	},
+	{
+		nicknames: []string{
+			"latte_log", "seongsu_eats", "빵순이지도", "aldente_ari", "sunday_brunch", "디저트배따로",
+			"crumb_trail", "yuna.tables", "카페유목민", "window_seat", "flat_white_fox", "크림파스타",
+		},
+		categoryBonuses: map[catalog.Category]float64{catalog.CategoryCafe: 2, catalog.CategoryWestern: 1.5, catalog.CategoryKorean: -1},
+	},
+	{
+		nicknames: []string{
+			"midnight_bites", "혼술일기", "sushi_sora", "last_train_leo", "하이볼한잔", "counter_seat",
+			"skewer_notes", "초밥왕초보", "lantern_alley", "jiho.after.dark", "야식탐험대", "sake_and_salt",
+		},
+		categoryBonuses: map[catalog.Category]float64{catalog.CategoryIzakaya: 2, catalog.CategoryJapanese: 1.5, catalog.CategorySeafood: 1},
+	},
+	{
+		nicknames: []string{
+			"국밥부장관", "banchan_club", "kimchi_notes", "집밥이그리워", "rice_first", "grandmas_pick",
+			"뚝배기순례", "stew_season", "minseo_eats", "공깃밥추가", "old_alley_joon", "든든한점심",
+		},
+		categoryBonuses: map[catalog.Category]float64{catalog.CategoryKorean: 1.5, catalog.CategoryWestern: -1.5},
+	},
 }
-
-var nicknameSuffixes = []string{"walker", "fan", "diary", "scout"}
 
 type fictionalDiner struct {
 	id       uuid.UUID
@@ -58,12 +89,10 @@ type fictionalVisit struct {
 }
 
 func generateDiner(random *rand.Rand, index int, restaurants []fictionalRestaurant) *fictionalDiner {
-	dinerTaste, variant := tastes[index%len(tastes)], index/len(tastes)
-	diner := &fictionalDiner{
-		email:    fmt.Sprintf("diner%d@example.com", index),
-		nickname: dinerTaste.nicknamePrefixes[variant%3] + "_" + nicknameSuffixes[variant%len(nicknameSuffixes)],
-	}
-	for _, restaurant := range selectVisitedRestaurants(random, index%len(areas), restaurants) {
+	dinerTaste := tastes[index%len(tastes)]
+	diner := &fictionalDiner{email: fmt.Sprintf("diner%d@example.com", index), nickname: dinerTaste.nicknames[index/len(tastes)]}
+	visitCount := minVisitCount + (13+7*index)%visitCountRange
+	for _, restaurant := range selectVisitedRestaurants(random, index%len(areas), visitCount, restaurants) {
 		enjoyment := restaurant.quality + dinerTaste.categoryBonuses[restaurant.kind.category] + 0.5*random.NormFloat64()
 		diner.visits = append(diner.visits, &fictionalVisit{id: uuid.New(), diner: diner, restaurant: restaurant, enjoyment: enjoyment})
 	}
@@ -71,7 +100,7 @@ func generateDiner(random *rand.Rand, index int, restaurants []fictionalRestaura
 }
 
 // selectVisitedRestaurants samples by weight, favouring good restaurants, the diner's own area and Euljiro.
-func selectVisitedRestaurants(random *rand.Rand, homeAreaIndex int, restaurants []fictionalRestaurant) []*fictionalRestaurant {
+func selectVisitedRestaurants(random *rand.Rand, homeAreaIndex, visitCount int, restaurants []fictionalRestaurant) []*fictionalRestaurant {
 	candidates := make([]*fictionalRestaurant, len(restaurants))
 	sortKeys := make(map[*fictionalRestaurant]float64, len(restaurants))
 	for index := range restaurants {
@@ -87,5 +116,5 @@ func selectVisitedRestaurants(random *rand.Rand, homeAreaIndex int, restaurants 
 		sortKeys[restaurant] = random.ExpFloat64() / (weight * max(0.7, 1+0.8*restaurant.quality))
 	}
 	slices.SortFunc(candidates, func(left, right *fictionalRestaurant) int { return cmp.Compare(sortKeys[left], sortKeys[right]) })
-	return candidates[:visitsPerDiner]
+	return candidates[:visitCount]
 }

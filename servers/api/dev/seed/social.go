@@ -9,8 +9,9 @@ import (
 )
 
 const (
-	postShare       = 0.3
-	followsPerDiner = 6
+	postShare      = 0.3
+	minFollowCount = 6
+	maxFollowCount = 18
 	// likedPostCount is the number of newest posts that get likes.
 	likedPostCount  = 120
 	maxLikesPerPost = 5
@@ -47,7 +48,8 @@ func (seeder *seeder) likePosts(ctx context.Context) error {
 
 func (seeder *seeder) followDiners(ctx context.Context) error {
 	for index, follower := range seeder.diners {
-		for _, offset := range seeder.random.Perm(dinerCount - 1)[:followsPerDiner] {
+		followCount := minFollowCount + seeder.random.IntN(maxFollowCount-minFollowCount+1)
+		for _, offset := range seeder.random.Perm(dinerCount - 1)[:followCount] {
 			followee := seeder.diners[(index+1+offset)%dinerCount]
 			if err := seeder.services.Profiles.Follow(ctx, follower.id, followee.id); err != nil {
 				return err
