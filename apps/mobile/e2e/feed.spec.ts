@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Coordinates } from '../src/platform/types';
 import { expect, test } from './support/fixtures';
 import { createRestaurants, rankRestaurants } from './support/restaurants';
-import { createRestaurantNames, followUser, getPost } from './support/social';
-import { createUser, signIn, type TestUser } from './support/users';
+import { createRestaurantNames, followUser, getPost, signInModerator } from './support/social';
+import { createUser, type TestUser } from './support/users';
 
 const AUTHOR = 'mandu_fan';
 
@@ -71,7 +71,7 @@ test('a report reaches the moderators with its reason', async ({ page, openApp, 
   await page.getByRole('button', { name: 'Spam or advertising' }).click();
 
   await expect(page.getByText('Thanks for reporting')).toBeVisible();
-  const moderator = await signIn('moderator@example.com');
+  const moderator = await signInModerator();
   const { data: queue } = await moderator.api.GET('/moderation/queue');
   const reportedPost = queue.reportedPosts.find((post) => post.author.id === author.account.id);
   expect(reportedPost?.reasons).toEqual(['spam']);

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { offsetCoordinates } from './support/coordinates';
 import { expect, test } from './support/fixtures';
 import {
@@ -9,26 +9,18 @@ import {
   listRankedVisits,
   rankRestaurants,
 } from './support/restaurants';
-import { createUser, signIn, type TestUser } from './support/users';
+import { getButton, openModeration, signInModerator } from './support/social';
+import { createUser, type TestUser } from './support/users';
 
 let moderator: TestUser;
 
 test.beforeAll(async () => {
-  // An address gets one code in 30 s, and another file may have just requested one.
-  await expect(async () => {
-    moderator = await signIn('moderator@example.com');
-  }).toPass({ intervals: [5000] });
+  moderator = await signInModerator();
 });
 
-async function openModeration(page: Page, tabName: RegExp) {
-  await page.getByRole('tab', { name: 'Me', exact: true }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Moderation' }).click();
+async function openQueueTab(page: Page, tabName: RegExp) {
+  await openModeration(page);
   await page.getByRole('tab', { name: tabName }).click();
-}
-
-function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 function confirmDialog(page: Page, buttonName: string) {
@@ -78,7 +70,7 @@ test('acceptance 12: a post that a moderator hides disappears from all feeds', a
   await expect(page.getByText(note)).toBeVisible();
   expect(await listFeedTexts(user)).toContain(note);
 
-  await openModeration(page, /^Posts/);
+  await openQueueTab(page, /^Posts/);
   const card = page.getByRole('article', { name: 'Reported post by follower_shop' });
   await getButton(card, 'Hide post').click();
   await confirmDialog(page, 'Hide post');
@@ -97,7 +89,7 @@ test('a suspension can be undone', async ({ page, openApp, origin, user }) => {
   const [restaurant] = await createRestaurants(user, origin, ['Suspension Diner']);
   const author = await createReportedPost(user, restaurant, 'loud_mouth', 'Rude words');
   await openApp({ user: moderator });
-  await openModeration(page, /^Posts/);
+  await openQueueTab(page, /^Posts/);
 
   await getButton(page, 'Suspend loud_mouth').click();
   await confirmDialog(page, 'Suspend');
@@ -130,7 +122,7 @@ test('a merge follows its preview and the chosen survivor', async ({
     body: { problem: 'duplicate', duplicateId: survivor.id },
   });
   await openApp({ user: moderator });
-  await openModeration(page, /^Duplicates/);
+  await openQueueTab(page, /^Duplicates/);
   const card = page.getByRole('article', { name: 'Twin Noodle and Twin Noodle House' });
 
   await getButton(card, 'Review').click();
@@ -162,7 +154,7 @@ test('a correction moves the pin and resolves its report', async ({
     body: { problem: 'wrong_pin' },
   });
   await openApp({ user: moderator });
-  await openModeration(page, /^Places/);
+  await openQueueTab(page, /^Places/);
 
   await getButton(
     page.getByRole('article', { name: 'Report on Misplaced Grill' }),
@@ -194,7 +186,7 @@ test('a closed restaurant can be found and reopened', async ({ page, openApp, or
     body: { problem: 'closed' },
   });
   await openApp({ user: moderator });
-  await openModeration(page, /^Places/);
+  await openQueueTab(page, /^Places/);
   const card = page.getByRole('article', { name: 'Report on Shuttered Cafe' });
 
   await getButton(card, 'Mark closed').click();
