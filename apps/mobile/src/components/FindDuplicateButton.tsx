@@ -27,7 +27,12 @@ export function FindDuplicateButton({
 
   return (
     <>
-      <Button label={t('duplicate.find')} variant={variant} onPress={() => setIsPickerOpen(true)} />
+      <Button
+        label={t('duplicate.find')}
+        variant={variant}
+        size="small"
+        onPress={() => setIsPickerOpen(true)}
+      />
       <RestaurantPicker
         isOpen={isPickerOpen}
         title={t('duplicate.pickerTitle')}

@@ -45,7 +45,7 @@ export function PostCard({ post, isRestaurantHidden = false }: PostCardProps): R
       <View style={styles.header}>
         <Pressable
           aria-label={t('post.openProfile', { nickname: author.nickname })}
-          onPress={() => navigation.push('Profile', { userId: author.id })}
+          onPress={() => navigation.navigate('Profile', { userId: author.id })}
           style={styles.author}
         >
           <Avatar user={author} size={40} />

@@ -34,7 +34,7 @@ export function PostRestaurant({ post, positionLabel }: PostRestaurantProps): Re
     <GradientSurface tint={artwork.tint}>
       <PostPhoto post={post} style={styles.photo} />
       <Pressable
-        onPress={() => navigation.push('RestaurantDetail', { restaurantId: restaurant.id })}
+        onPress={() => navigation.navigate('RestaurantDetail', { restaurantId: restaurant.id })}
         style={styles.link}
       >
         <View style={styles.texts}>

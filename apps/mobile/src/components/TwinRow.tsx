@@ -19,7 +19,7 @@ export function TwinRow({ twin }: { twin: Twin }): ReactElement {
       subtitle={topRestaurantName && t('twins.favourite', { restaurant: topRestaurantName })}
       metric={formatPercentage(score)}
       metricCaption={t('twins.sharedCount', { count: overlap })}
-      onPress={() => navigation.push('Profile', { userId: user.id })}
+      onPress={() => navigation.navigate('Profile', { userId: user.id })}
     />
   );
 }

@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
 import { useAuth } from '../contexts/AuthContext';
 import { api } from '../services/api';
@@ -7,21 +8,32 @@ import type { Twins } from '../services/apiTypes';
 import { queryKeys } from '../services/queryKeys';
 
 const POLL_INTERVAL_MS = 5_000;
+const POLL_DURATION_MS = 60_000;
 
 function isAwaitingTwins({ rankedCount, requiredRankedCount, twins }: Twins): boolean {
   return rankedCount >= requiredRankedCount && twins.length === 0;
 }
 
-/** The server computes twins shortly after a ranking changes, so a focused screen polls until it has some. */
+/**
+ * The server computes twins shortly after a ranking changes, so a screen without any polls for
+ * POLL_DURATION_MS after it gains focus.
+ */
 export function useTwins(): UseQueryResult<Twins> {
   const { isSignedIn } = useAuth();
   const isFocused = useIsFocused();
+  const pollDeadline = useRef(0);
+
+  useEffect(() => {
+    pollDeadline.current = Date.now() + POLL_DURATION_MS;
+  }, [isFocused]);
 
   return useQuery({
     queryKey: queryKeys.twins,
     queryFn: ({ signal }) => api.get('/twins', { signal }),
     enabled: isSignedIn && isFocused,
     refetchInterval: ({ state }) =>
-      state.data && isAwaitingTwins(state.data) ? POLL_INTERVAL_MS : false,
+      state.data && isAwaitingTwins(state.data) && Date.now() < pollDeadline.current
+        ? POLL_INTERVAL_MS
+        : false,
   });
 }

@@ -1,5 +1,4 @@
 import { auth } from './en/auth';
-import { badges } from './en/badges';
 import { common } from './en/common';
 import { errors } from './en/errors';
 import { home } from './en/home';
@@ -15,7 +14,6 @@ import { sync } from './en/sync';
 
 export const englishResources = {
   auth,
-  badges,
   common,
   errors,
   home,

@@ -1,5 +1,4 @@
 import { auth } from './ko/auth';
-import { badges } from './ko/badges';
 import { common } from './ko/common';
 import { errors } from './ko/errors';
 import { home } from './ko/home';
@@ -15,7 +14,6 @@ import { sync } from './ko/sync';
 
 export const koreanResources = {
   auth,
-  badges,
   common,
   errors,
   home,

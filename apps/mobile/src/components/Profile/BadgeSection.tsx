@@ -30,7 +30,7 @@ export function BadgeSection({ profile }: { profile: Profile }): ReactElement {
         action={{
           label: t('common:actions.seeAll'),
           'aria-label': t('badges.seeAll'),
-          onPress: () => navigation.push('Badges', { userId: profile.user.id }),
+          onPress: () => navigation.navigate('Badges', { userId: profile.user.id }),
         }}
       />
       <View style={[styles.tiles, !isLargeText && styles.tileRow]}>

@@ -24,7 +24,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
   const titleBadge = earnedBadges.find((badge) => badge.type !== 'first_ten');
 
   const openFollowList = (relation: FollowRelation) =>
-    requireSignIn(() => navigation.push('FollowList', { userId: user.id, relation }));
+    requireSignIn(() => navigation.navigate('FollowList', { userId: user.id, relation }));
 
   return (
     <Card style={styles.card}>

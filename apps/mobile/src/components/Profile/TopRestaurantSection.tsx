@@ -62,7 +62,7 @@ export function TopRestaurantSection({ profile }: { profile: Profile }): ReactEl
               formatCategory(restaurant.category),
               localizeName(restaurant.neighbourhood.name),
             )}
-            onPress={() => navigation.push('RestaurantDetail', { restaurantId: restaurant.id })}
+            onPress={() => navigation.navigate('RestaurantDetail', { restaurantId: restaurant.id })}
           />
         ))}
       </DividedRows>

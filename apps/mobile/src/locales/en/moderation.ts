@@ -13,7 +13,7 @@ export const moderation = {
     posts: 'Posts',
     restaurants: 'Places',
     duplicates: 'Duplicates',
-    withCount: '{{label}} ({{itemCount}})',
+    withCount: '{{label}} {{itemCount}}',
   },
   empty: {
     refresh: 'Check again',
@@ -84,7 +84,7 @@ export const moderation = {
     stays: 'Stays',
     merges: 'Merges in',
     closed: 'Closed',
-    farApart: 'These places are {{distance}} apart. They may be different branches.',
+    farApart: '{{distance}} apart: maybe different branches',
     movesTitle: 'What moves to {{name}}',
     visits_one: 'visit',
     visits_other: 'visits',

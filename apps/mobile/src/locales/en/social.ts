@@ -22,7 +22,7 @@ export const social = {
   report: {
     action: 'Report post',
     title: "What's wrong with this post?",
-    subtitle: "The author won't know who reported it.",
+    subtitle: 'The author never sees your name.',
     reasons: {
       spam: 'Spam or advertising',
       offensive: 'Offensive or hateful',
@@ -45,7 +45,7 @@ export const social = {
   },
   blockedUsers: {
     title: 'Blocked users',
-    explanation: "You and these people can't see each other's posts or profiles.",
+    explanation: "You can't see each other's posts or profiles.",
     unblock: 'Unblock',
     unblockUser: 'Unblock {{nickname}}',
     done: 'Unblocked {{nickname}}',
@@ -100,7 +100,7 @@ export const social = {
     lovedBy_one: '{{count}} twin',
     lovedBy_other: '{{count}} twins',
     matches: 'Your closest matches',
-    matchesSubtitle: 'How often you put two places in the same order',
+    matchesSubtitle: 'How often your rankings agree',
     favourite: 'Loves {{restaurant}}',
     sharedCount_one: '{{count}} shared',
     sharedCount_other: '{{count}} shared',

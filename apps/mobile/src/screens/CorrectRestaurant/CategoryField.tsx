@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { OptionSheet } from '../../components/Sheet/OptionSheet';
@@ -22,11 +22,6 @@ export function CategoryField({ category, onChange }: CategoryFieldProps): React
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('correction.category');
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <View style={styles.row}>
       <Text variant="label" aria-hidden>
@@ -37,7 +32,7 @@ export function CategoryField({ category, onChange }: CategoryFieldProps): React
         label={formatCategory(category)}
         aria-label={`${label}, ${formatCategory(category)}`}
         artwork={categoryArtwork[category]}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
       <OptionSheet
         isOpen={isSheetOpen}

@@ -91,7 +91,7 @@ function ProfileForm({ account }: { account: Account }) {
   return (
     <Screen header={<StackHeader title={t('editProfile.title')} />} footer={footer}>
       <ScreenScrollView keyboardDismissMode="on-drag">
-        <AvatarField nickname={nickname.trim() || account.nickname} upload={avatar} />
+        <AvatarField nickname={account.nickname} upload={avatar} />
         <TextField
           label={t('editProfile.nickname')}
           hint={t('editProfile.nicknameHint')}
@@ -102,6 +102,7 @@ function ProfileForm({ account }: { account: Account }) {
           hasCounter
           autoCapitalize="none"
           autoCorrect={false}
+          textContentType="nickname"
           returnKeyType="done"
         />
       </ScreenScrollView>

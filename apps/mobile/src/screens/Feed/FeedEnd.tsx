@@ -3,18 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
+import { useFollowSuggestions } from '../../hooks/useFollows';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { illustrations } from '../../theme/artwork';
 
-/** Follows the last post, or stands in for the posts of an empty feed. */
+/** The footer after the last post, or the empty state, which is compact under suggestions. */
 export function FeedEnd({ isEmpty }: { isEmpty: boolean }): ReactElement {
   const { t } = useTranslation('social');
   const navigation = useRootNavigation();
+  const { data: suggestions } = useFollowSuggestions();
 
   if (isEmpty) {
     return (
       <EmptyState
-        layout="list"
+        layout={suggestions?.users.length === 0 ? 'list' : 'compact'}
         artwork={illustrations.feed}
         title={t('feed.emptyTitle')}
         message={t('feed.emptyMessage')}

@@ -29,7 +29,7 @@ export function FeedScreen(): ReactElement {
     <Screen header={<LargeTitleHeader title={t('feed.title')} actions={twinsButton} />}>
       {account ? (
         <PostMenuProvider>
-          <FeedList userId={account.id} />
+          <FeedList key={account.id} userId={account.id} />
         </PostMenuProvider>
       ) : (
         <GuestState feature="feed" />

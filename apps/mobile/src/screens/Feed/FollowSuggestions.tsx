@@ -69,7 +69,7 @@ function SuggestionCard({ user, rankedCount, isFollowing }: UserListItem) {
   return (
     <View style={[styles.card, isLargeText && styles.wideCard]}>
       <Pressable
-        onPress={() => navigation.push('Profile', { userId: user.id })}
+        onPress={() => navigation.navigate('Profile', { userId: user.id })}
         style={styles.identity}
       >
         <Avatar user={user} size={60} />

@@ -68,16 +68,16 @@ function FollowList({ userId, relation }: { userId: string; relation: FollowRela
   }
 
   if (query.data.length === 0) {
-    const twinsAction = {
-      label: t('followList.openTwins'),
-      onPress: () => navigation.navigate('Twins'),
+    const actions = {
+      followers: { label: t('twins.rankRestaurant'), onPress: () => navigation.navigate('Search') },
+      following: { label: t('followList.openTwins'), onPress: () => navigation.navigate('Twins') },
     };
     return (
       <EmptyState
         artwork={illustrations.people}
         title={t(`followList.${relation}.emptyTitle`)}
         message={isOwnList ? t(`followList.${relation}.emptyMessage`) : undefined}
-        action={isOwnList ? twinsAction : undefined}
+        action={isOwnList ? actions[relation] : undefined}
       />
     );
   }

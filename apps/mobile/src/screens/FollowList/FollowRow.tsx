@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRootNavigation } from '../../navigation/useRootNavigation';
-import type { UserListItem } from '../../services/apiTypes';
 import { Avatar } from '../../components/Avatar';
 import { FollowButton } from '../../components/FollowButton';
 import { RankRow } from '../../components/RankRow';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import type { UserListItem } from '../../services/apiTypes';
 
 export function FollowRow({ item }: { item: UserListItem }): ReactElement {
   const { t } = useTranslation('social');
@@ -18,7 +18,7 @@ export function FollowRow({ item }: { item: UserListItem }): ReactElement {
       title={user.nickname}
       subtitle={t('follow.rankedCount', { count: rankedCount })}
       trailing={<FollowButton user={user} isFollowing={isFollowing} size="small" />}
-      onPress={() => navigation.push('Profile', { userId: user.id })}
+      onPress={() => navigation.navigate('Profile', { userId: user.id })}
     />
   );
 }

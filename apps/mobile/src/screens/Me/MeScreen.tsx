@@ -1,7 +1,9 @@
 import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState';
 import { GuestState } from '../../components/GuestState';
@@ -55,6 +57,8 @@ function OwnProfile({ userId }: { userId: string }) {
   const { data: profile, error, isFetching, refetch } = useProfile(userId);
   const twinsQuery = useTwins();
   const refresh = () => Promise.all([refetch(), twinsQuery.refetch()]);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   if (!profile) {
     return error ? (
@@ -65,7 +69,7 @@ function OwnProfile({ userId }: { userId: string }) {
   }
 
   return (
-    <ScreenScrollView onRefresh={refresh}>
+    <ScreenScrollView ref={scrollRef} onRefresh={refresh}>
       <ProfileCard profile={profile} />
       <BadgeSection profile={profile} />
       <TwinSection query={twinsQuery} />

@@ -90,7 +90,12 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: radii.dialog,
       overflow: 'hidden',
     },
-    texts: { flexGrow: 1, gap: spacing.xs, padding: spacing.sm },
+    texts: {
+      flexGrow: 1,
+      gap: spacing.xs,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.sm,
+    },
     details: { flexGrow: 1 },
     pill: { marginTop: spacing.xs },
   }),

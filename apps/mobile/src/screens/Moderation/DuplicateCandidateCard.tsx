@@ -40,6 +40,7 @@ export function DuplicateCandidateCard({
       }
       dismissButton={
         <Button
+          size="small"
           variant="secondary"
           label={t('duplicate.dismiss')}
           isLoading={dismiss.isPending}
@@ -48,6 +49,7 @@ export function DuplicateCandidateCard({
       }
       actionButton={
         <Button
+          size="small"
           label={t('duplicate.review')}
           onPress={() =>
             navigation.navigate('MergePreview', {

@@ -23,8 +23,8 @@ export function QueueSkeleton(): ReactElement {
           </View>
           <Skeleton width="90%" height={14} />
           <ButtonRow>
-            <Skeleton width="100%" height={50} radius={radii.button} />
-            <Skeleton width="100%" height={50} radius={radii.button} />
+            <Skeleton width="100%" height={36} radius={radii.full} />
+            <Skeleton width="100%" height={36} radius={radii.full} />
           </ButtonRow>
         </Card>
       ))}

@@ -49,6 +49,7 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactElement
       caption={formatRelativeTime(post.firstReportedAt)}
       dismissButton={
         <Button
+          size="small"
           variant="secondary"
           label={t('dismiss')}
           isLoading={dismiss.isPending}
@@ -58,6 +59,7 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactElement
       }
       actionButton={
         <Button
+          size="small"
           label={t('post.hide')}
           isLoading={hide.isPending}
           isDisabled={isBusy && !hide.isPending}

@@ -44,6 +44,7 @@ export function RestaurantReportCard({ report }: { report: RestaurantReport }): 
       caption={formatRelativeTime(report.createdAt)}
       dismissButton={
         <Button
+          size="small"
           variant="secondary"
           label={t('dismiss')}
           isLoading={dismiss.isPending}
@@ -91,6 +92,7 @@ function ResolveReportButton({
   if (problem === 'closed') {
     return (
       <Button
+        size="small"
         label={t('report.markClosed')}
         isLoading={markClosed.isPending}
         onPress={markClosed.perform}
@@ -100,6 +102,7 @@ function ResolveReportButton({
   if (problem === 'wrong_pin') {
     return (
       <Button
+        size="small"
         label={t('report.movePin')}
         onPress={() => navigation.navigate('CorrectRestaurant', { restaurantId: restaurant.id })}
       />
@@ -114,6 +117,7 @@ function ResolveReportButton({
       : [duplicate, restaurant];
   return (
     <Button
+      size="small"
       label={t('duplicate.review')}
       onPress={() =>
         navigation.navigate('MergePreview', { restaurantId: survivor.id, duplicateId: merged.id })

@@ -80,7 +80,7 @@ function SharedRestaurantList({ title, restaurants }: SharedRestaurantListProps)
                 <Position label={t('taste.user')} position={userPosition} color="text" />
               </>
             }
-            onPress={() => navigation.push('RestaurantDetail', { restaurantId: restaurant.id })}
+            onPress={() => navigation.navigate('RestaurantDetail', { restaurantId: restaurant.id })}
           />
         ))}
       </DividedRows>

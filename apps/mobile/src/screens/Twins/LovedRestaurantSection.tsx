@@ -59,7 +59,7 @@ function LovedRestaurantCard({ restaurant, twinCount }: LovedRestaurant) {
 
   return (
     <Pressable
-      onPress={() => navigation.push('RestaurantDetail', { restaurantId: restaurant.id })}
+      onPress={() => navigation.navigate('RestaurantDetail', { restaurantId: restaurant.id })}
       style={isLargeText ? styles.wideCard : styles.card}
     >
       <GradientSurface tint={artwork.tint} style={styles.surface}>

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { DividedRows } from '../../components/DividedRows';
 import { ErrorState } from '../../components/ErrorState';
 import { GuestState } from '../../components/GuestState';
-import { RowListSkeleton } from '../../components/RowListSkeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -14,8 +13,8 @@ import { TwinRow } from '../../components/TwinRow';
 import { TwinsEmptyState } from '../../components/TwinsEmptyState';
 import { useAuth } from '../../contexts/AuthContext';
 import { useTwins } from '../../hooks/useTwins';
-import { spacing } from '../../theme/layout';
 import { LovedRestaurantSection } from './LovedRestaurantSection';
+import { TwinsSkeleton } from './TwinsSkeleton';
 
 export function TwinsScreen(): ReactElement {
   const { t } = useTranslation('social');
@@ -36,7 +35,7 @@ function TwinList() {
     return error ? (
       <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
     ) : (
-      <RowListSkeleton leading="avatar" style={styles.skeleton} />
+      <TwinsSkeleton />
     );
   }
 
@@ -62,6 +61,5 @@ function TwinList() {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { paddingHorizontal: spacing.gutter },
   emptyContent: { justifyContent: 'center' },
 });

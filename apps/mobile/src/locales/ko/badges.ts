@@ -1,3 +1,0 @@
-import type { badges as english } from '../en/badges';
-
-export const badges: typeof english = {};
