@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
   useCallback,
@@ -12,6 +12,7 @@ import {
 import { useStore } from 'zustand';
 import { navigationRef } from '../navigation/navigationRef';
 import { api } from '../services/api';
+import { hasErrorCode } from '../services/apiError';
 import type { Account } from '../services/apiTypes';
 import { queryKeys } from '../services/queryKeys';
 import { getSession, saveAccount, sessionStore } from '../services/session';
@@ -40,6 +41,7 @@ async function fetchAccount({ signal }: { signal: AbortSignal }): Promise<Accoun
 export function AuthProvider({ children }: { children: ReactNode }): ReactElement {
   const account = useStore(sessionStore, (state) => state.session?.account ?? null);
   const endReason = useStore(sessionStore, (state) => state.endReason);
+  const queryClient = useQueryClient();
   const deferredAction = useRef<(() => void) | undefined>(undefined);
 
   // Picks up changes made elsewhere, such as a granted role or an edit on another phone.
@@ -67,6 +69,23 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactElemen
       requireSignIn();
     }
   }, [endReason, requireSignIn]);
+
+  // A user who closed sign-in after an expiry is still on a screen that writes without asking.
+  useEffect(
+    () =>
+      queryClient.getMutationCache().subscribe((event) => {
+        const error =
+          event.type === 'updated' && event.action.type === 'error' && event.action.error;
+        if (
+          hasErrorCode(error, 'unauthenticated') &&
+          getSession() === null &&
+          navigationRef.isReady()
+        ) {
+          requireSignIn();
+        }
+      }),
+    [queryClient, requireSignIn],
+  );
 
   const auth = useMemo(
     () => ({ account, isSignedIn: account !== null, requireSignIn, completeSignIn }),
