@@ -120,7 +120,7 @@ test('with location denied the map centres on the chosen neighbourhood', async (
   await openApp({ location: 'blocked' });
   await openMapTab(page);
 
-  await page.getByRole('button', { name: 'Pick a neighbourhood' }).click();
+  await page.getByRole('button', { name: 'Choose a neighbourhood' }).click();
   await page.getByRole('searchbox').fill(neighbourhoodName);
   await page.getByRole('radio', { name: neighbourhoodName }).click();
 

@@ -15,7 +15,9 @@ const STREETS =
 const ALLEYS =
   'M75 110V495M185 205V390M290 10V300M390 300V600M500 10V110M500 300V495M620 205V390' +
   'M730 390V600M845 110V300M955 300V495M130 155H340M340 440H675M675 250H900M20 345H240' +
-  'M440 60H790M790 445H1000M130 850H560M675 800V1000M560 950H900M20 545H340';
+  'M440 60H790M790 445H1000M130 850H560M675 800V1000M560 950H900M20 545H340' +
+  'M440 550H1000M75 495V620M185 495V620M620 495V680M845 495V620M0 750H240M790 745H1000' +
+  'M75 690V1000M390 750V1000M500 750V1000M730 720V900M845 690V1000M955 690V900M560 850H1000';
 const RIVER = 'M-100 650C-50 650-20 650 0 650C250 650 250 715 500 715S750 650 1000 650H1100';
 
 interface StreetBackgroundProps {
@@ -41,7 +43,12 @@ export function StreetBackground({ camera, size, isDark }: StreetBackgroundProps
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
 
   return (
-    <svg aria-hidden width={size.width} height={size.height} style={{ position: 'absolute' }}>
+    <svg
+      aria-hidden
+      width={size.width}
+      height={size.height}
+      style={{ position: 'absolute', inset: 0 }}
+    >
       <pattern
         id={patternId}
         width={TILE_SIZE}

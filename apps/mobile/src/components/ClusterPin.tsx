@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../hooks/createThemedStyles';
@@ -6,7 +6,7 @@ import { radii } from '../theme/layout';
 import { Text } from './Text';
 
 /** A marker's content for count restaurants, anchored at its centre. */
-export function ClusterPin({ count }: { count: number }): ReactElement {
+export const ClusterPin = memo(function ClusterPin({ count }: { count: number }): ReactElement {
   const styles = useStyles();
 
   return (
@@ -18,7 +18,7 @@ export function ClusterPin({ count }: { count: number }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({

@@ -8,6 +8,7 @@ import type { Coordinates } from '../platform/types';
 import type { RestaurantSummary } from '../services/apiTypes';
 import { computeDistanceMeters } from '../utils/distance';
 import { joinMetadata } from '../utils/joinMetadata';
+import { wrapMetadata } from '../utils/wrapMetadata';
 import { RankRow } from './RankRow';
 import { RestaurantArtwork } from './RestaurantArtwork';
 
@@ -29,16 +30,16 @@ export function CommunityRankRow({
   const localizeName = useLocalizedName();
   const { category, neighbourhoodRank } = restaurant;
   const scope = localizeName(restaurant.neighbourhood.name);
+  const standing = neighbourhoodRank
+    ? t('units.rankIn', { rank: neighbourhoodRank, scope })
+    : scope;
 
   return (
     <RankRow
       rank={rank}
       leading={<RestaurantArtwork category={category} photoUrl={restaurant.photoUrl} />}
       title={restaurant.name}
-      subtitle={joinMetadata(
-        formatCategory(category),
-        neighbourhoodRank ? t('units.rankIn', { rank: neighbourhoodRank, scope }) : scope,
-      )}
+      subtitle={wrapMetadata(joinMetadata(formatCategory(category), standing))}
       metric={formatWalkingTime(computeDistanceMeters(origin, restaurant))}
       metricCaption={t('units.rankers', { count: restaurant.rankerCount })}
       onPress={() => navigation.navigate('RestaurantDetail', { restaurantId: restaurant.id })}

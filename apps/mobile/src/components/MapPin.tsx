@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
@@ -17,7 +17,11 @@ interface MapPinProps {
 }
 
 /** A marker's content, anchored at its centre. Ring colour and size both encode tier. */
-export function MapPin({ artwork, tier, isSelected = false }: MapPinProps): ReactElement {
+export const MapPin = memo(function MapPin({
+  artwork,
+  tier,
+  isSelected = false,
+}: MapPinProps): ReactElement {
   const { colors, tierColors } = useTheme();
   const diameter = isSelected ? SELECTED_DIAMETER : TIER_DIAMETERS[tier];
 
@@ -39,7 +43,7 @@ export function MapPin({ artwork, tier, isSelected = false }: MapPinProps): Reac
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Android clips a marker to its bounds, so the padding leaves room for the shadow.

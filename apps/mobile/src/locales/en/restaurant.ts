@@ -1,6 +1,6 @@
 export const restaurant = {
   directionsFailed: "Couldn't open a map app",
-  shareFailed: "Couldn't share this place",
+  shareFailed: "Couldn't share this",
   favourite: {
     add: 'Add to favourites',
     remove: 'Remove from favourites',
@@ -37,6 +37,7 @@ export const restaurant = {
     noPosts: 'No posts yet',
     noPostsMessage: 'Been here? Rank it and tell others what to order.',
     correct: 'Correct details',
+    loadFailed: "Couldn't load all the details.",
     notFound: "This place isn't here any more",
     notFoundMessage: 'It may have been removed. Search to find another.',
   },

@@ -20,7 +20,7 @@ export const search = {
   closed: 'Closed',
   beenHere: 'Been here',
   beenHereLabel: "I've been here: {{name}}",
-  ownPosition: 'My #{{position}}',
+  ownPosition: 'Your #{{position}}',
   add: 'Add new restaurant',
   addPrompt: "Can't find it? Be the first to rank it.",
   empty: {

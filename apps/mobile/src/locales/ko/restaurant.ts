@@ -39,6 +39,7 @@ export const restaurant: typeof english = {
     noPosts: '아직 게시물이 없어요',
     noPostsMessage: '가보셨다면 순위를 매기고 추천 메뉴를 알려 주세요.',
     correct: '가게 정보 수정',
+    loadFailed: '일부 정보를 불러오지 못했어요.',
     notFound: '가게를 찾을 수 없어요',
     notFoundMessage: '삭제되었을 수 있어요. 다른 가게를 검색해 보세요.',
   },

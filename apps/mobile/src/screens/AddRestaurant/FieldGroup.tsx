@@ -8,17 +8,17 @@ interface FieldGroupProps extends PropsWithChildren {
   error: string | undefined;
 }
 
-/** Gives a control other than a text input the label and error of a TextField. */
+/** Gives a control other than a text input a label and an error. Both precede it, since it is tall. */
 export function FieldGroup({ label, error, children }: FieldGroupProps): ReactElement {
   return (
     <View role="group" aria-label={label} style={styles.group}>
       <Text variant="label">{label}</Text>
-      {children}
       {error ? (
         <Text variant="metadata" color="error" role="alert">
           {error}
         </Text>
       ) : null}
+      {children}
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { illustrations } from '../../theme/artwork';
 import { spacing } from '../../theme/layout';
 import { formatDistance } from '../../utils/distance';
 import type { Origin } from '../../utils/origin';
-import { RANGE_OPTIONS_M } from '../../utils/rangeOptions';
+import { findWiderRangeM } from '../../utils/rangeOptions';
 import { useBrowse, type BrowseFilter } from './useBrowse';
 
 interface BrowseListProps {
@@ -46,7 +46,7 @@ export function BrowseList({
       return <RowListSkeleton hasRank rowCount={query.isPending ? 7 : 2} />;
     }
     if (query.isLoadingError) {
-      return <ErrorState layout="list" error={query.error} onRetry={query.refetch} />;
+      return <ErrorState layout="compact" error={query.error} onRetry={query.refetch} />;
     }
     if (query.isFetchNextPageError) {
       return <ErrorState layout="compact" error={query.error} onRetry={query.fetchNextPage} />;
@@ -78,16 +78,16 @@ function NoResults({ onClearFilter }: { onClearFilter: (() => void) | undefined 
   const { t } = useTranslation('home');
   const navigation = useRootNavigation();
   const { rangeM, setRangeM } = useLocation();
-  const widerRangeM = RANGE_OPTIONS_M.find((option) => option > rangeM);
+  const widerRangeM = findWiderRangeM(rangeM);
 
   return (
     <EmptyState
-      layout="list"
+      layout="compact"
       artwork={illustrations.search}
       title={t(onClearFilter ? 'browse.emptyFilteredTitle' : 'browse.emptyTitle', {
         distance: formatDistance(rangeM),
       })}
-      message={t('top.emptyMessage')}
+      message={t(onClearFilter ? 'browse.emptyFilteredMessage' : 'top.emptyMessage')}
       action={
         widerRangeM
           ? {

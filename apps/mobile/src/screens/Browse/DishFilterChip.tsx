@@ -75,6 +75,7 @@ function DishOptions({ dish: selectedDish, category, onSelect }: DishFilterProps
       <TextField
         isInSheet
         label={t('browse.dishSearch')}
+        placeholder={t('browse.dishPlaceholder')}
         value={searchText}
         onChangeText={setSearchText}
         autoCorrect={false}

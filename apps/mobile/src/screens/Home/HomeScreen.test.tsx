@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../test/deferred';
 import { createFakePlatformServices, FAKE_COORDINATES } from '../../../test/fakePlatformServices';
 import { mockServer } from '../../../test/mockServer';
 import { renderApp } from '../../../test/renderApp';
@@ -34,6 +35,9 @@ const AFTERNOON: Situation = {
   currentTimeBand: 'afternoon',
   isOvernight: false,
 };
+
+/** Exceeds the throttle of the cache's writes. */
+const PERSISTENCE_DELAY_MS = 2000;
 
 function createHome(situation = LUNCH): Home {
   return {
@@ -86,6 +90,36 @@ it('gives the reason before it prompts for the location', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Use my location' }));
 
   expect(await screen.findByText('Top three nearby')).toBeOnTheScreen();
+});
+
+it('needs one request', async () => {
+  await renderHome();
+
+  await advanceTime(5000);
+
+  expect(mockServer.history.map(({ url }) => url)).toEqual(['/home']);
+});
+
+it('draws the last Home after a restart, before the server answers', async () => {
+  await renderHome();
+  await advanceTime(PERSISTENCE_DELAY_MS);
+  screen.unmount();
+  mockServer.onGet('/home').reply(() => createDeferred<[number]>().promise);
+
+  await renderApp();
+
+  expect(await screen.findByText('1 min · 2 twins love it')).toBeOnTheScreen();
+});
+
+it("puts the user's own restaurants first where the community has ranked none", async () => {
+  const personal = { restaurant: RESTAURANT, relation: 'ranked', viewerPosition: 1 } as const;
+  const home = { topRestaurants: [], recommendations: [], personalRecommendations: [personal] };
+  mockServer.onGet('/home').reply(200, { ...createHome(), ...home });
+
+  await renderApp();
+
+  const headings = await screen.findAllByText(/From your places|Top three nearby/);
+  expect(headings[0]).toHaveTextContent('From your places');
 });
 
 it('recovers from a failed first request with Retry', async () => {

@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState';
 import { NeighbourhoodList } from '../../components/NeighbourhoodList/NeighbourhoodList';
+import { RefreshNotice } from '../../components/RefreshNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useLocation } from '../../contexts/LocationContext';
@@ -14,7 +15,6 @@ import { HomeHeader } from './HomeHeader';
 import { HomeSections } from './HomeSections';
 import { HomeSkeleton } from './HomeSkeleton';
 import { LocationRequest } from './LocationRequest';
-import { RefreshNotice } from './RefreshNotice';
 import { SituationChips } from './SituationChips';
 import { useHome } from './useHome';
 import { useHomeSharing } from './useHomeSharing';
@@ -75,7 +75,13 @@ export function HomeScreen(): ReactElement {
           overrides={isSnapshotStuck ? {} : query.overrides}
           onChangeOverrides={query.updateOverrides}
         />
-        {error && !isOffline && <RefreshNotice isRetrying={query.isFetching} onRetry={refresh} />}
+        {error && !isOffline && (
+          <RefreshNotice
+            message={t('refreshFailed')}
+            isRetrying={query.isFetching}
+            onRetry={refresh}
+          />
+        )}
         <HomeSections
           home={home}
           cards={cards}

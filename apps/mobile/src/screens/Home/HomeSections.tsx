@@ -40,8 +40,19 @@ export function HomeSections({
   const hasFewRecommendations = home.recommendations.length < MIN_RECOMMENDATION_COUNT;
   const recommendationsTitle = formatRecommendationsTitle(situation, t);
 
+  // Where the community has ranked nothing yet, the user's own restaurants are the answer.
+  const isPersonalFirst = topRestaurants.length === 0;
+  const personalSection = personalCards.length > 0 && (
+    <View role="region" aria-label={t('personal.title')}>
+      <SectionHeader title={t('personal.title')} style={styles.gutter} />
+      <RecommendationStrip home={home} cards={personalCards} />
+    </View>
+  );
+
   return (
     <View aria-busy={isOutdated} style={isOutdated && styles.outdated}>
+      {isPersonalFirst && personalSection}
+
       <View style={styles.gutter}>
         <TopRestaurants home={home} />
         {isTopIncomplete && <WidenRangeHint rangeM={home.rangeM} />}
@@ -56,7 +67,7 @@ export function HomeSections({
             }
             style={styles.gutter}
           />
-          {cards.length > 0 && <RecommendationStrip home={home} cards={cards} />}
+          {cards.length > 0 && <RecommendationStrip home={home} cards={cards} hasDishLinks />}
           <View style={styles.gutter}>
             {cards.length === 0 && (
               <Card>
@@ -77,12 +88,7 @@ export function HomeSections({
         <NeighbourhoodDishes dishes={home.neighbourhoodDishes} />
       )}
 
-      {personalCards.length > 0 && (
-        <View role="region" aria-label={t('personal.title')}>
-          <SectionHeader title={t('personal.title')} style={styles.gutter} />
-          <RecommendationStrip home={home} cards={personalCards} />
-        </View>
-      )}
+      {!isPersonalFirst && personalSection}
     </View>
   );
 }

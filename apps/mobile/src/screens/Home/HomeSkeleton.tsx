@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { radii, spacing } from '../../theme/layout';
-import { CARD_MIN_HEIGHT, CARD_WIDTH } from './RecommendationCard';
+import { CARD_WIDTH } from './RecommendationCard';
 
 const CHIP_WIDTHS = [132, 100, 104];
 
@@ -20,7 +20,7 @@ export function HomeSkeleton(): ReactElement {
       <Skeleton width={96} height={20} style={styles.heading} />
       <View style={styles.cards}>
         {[0, 1, 2].map((index) => (
-          <Skeleton key={index} width={CARD_WIDTH} height={CARD_MIN_HEIGHT} radius={radii.card} />
+          <Skeleton key={index} width={CARD_WIDTH} height={200} radius={radii.card} />
         ))}
       </View>
     </SkeletonGroup>

@@ -1,3 +1,4 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import type { Coordinates } from '../../platform/types';
 import { getFoodArtwork } from '../../theme/foodArtwork';
-import { spacing } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { computeDistanceMeters } from '../../utils/distance';
 import { joinMetadata } from '../../utils/joinMetadata';
 import type { CardContent } from './cardContent';
@@ -22,13 +23,14 @@ import { getReasonIcon } from './reasonIcons';
 
 /** Fixed, so that part of the third card shows that the strip scrolls. */
 export const CARD_WIDTH = 160;
-export const CARD_MIN_HEIGHT = 184;
 
 interface RecommendationCardProps {
   card: CardContent;
   origin: Coordinates;
   isOvernight: boolean;
   onPress: () => void;
+  /** Without it, the card has no link to its dish. */
+  onOpenDish?: (dishId: string) => void;
   onOpenMenu: () => void;
 }
 
@@ -37,6 +39,7 @@ export function RecommendationCard({
   origin,
   isOvernight,
   onPress,
+  onOpenDish,
   onOpenMenu,
 }: RecommendationCardProps): ReactElement {
   const { t } = useTranslation('home');
@@ -49,10 +52,10 @@ export function RecommendationCard({
   return (
     <GradientSurface tint={artwork.tint} style={isLargeText ? styles.wideCard : styles.card}>
       <Pressable onPress={onPress} onLongPress={onOpenMenu} style={styles.content}>
-        <ArtworkImage artwork={artwork} size={84} style={styles.artwork} />
+        <ArtworkImage artwork={artwork} size={76} style={styles.artwork} />
         <View style={styles.reason}>
           <Icon icon={getReasonIcon(reason, isOvernight)} size={11} color="secondaryText" />
-          <Text variant="captionBold" color="secondaryText" style={styles.reasonText}>
+          <Text variant="captionBold" color="secondaryText" style={styles.shrinkable}>
             {reasonText}
           </Text>
         </View>
@@ -66,6 +69,14 @@ export function RecommendationCard({
           {joinMetadata(walkingTime, annotation)}
         </Text>
       </Pressable>
+      {dish && onOpenDish && (
+        <Pressable onPress={() => onOpenDish(dish.id)} style={styles.dishLink}>
+          <Text variant="captionBold" numberOfLines={2} style={styles.shrinkable}>
+            {t('recommendations.browseDish', { dish: localizeName(dish.name) })}
+          </Text>
+          <Icon icon={faChevronRight} size={10} />
+        </Pressable>
+      )}
       <IconButton
         icon={faEllipsis}
         iconSize={16}
@@ -83,12 +94,20 @@ const styles = StyleSheet.create({
   wideCard: { width: 248 },
   content: {
     flexGrow: 1,
-    minHeight: CARD_MIN_HEIGHT,
     padding: spacing.md,
     paddingTop: spacing.sm,
   },
   artwork: { alignSelf: 'flex-end', marginBottom: spacing.xs },
   reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  reasonText: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
+  dishLink: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    // The link's own height provides the gap that the content's padding would add.
+    marginTop: -spacing.lg,
+    paddingHorizontal: spacing.md,
+  },
   menuButton: { position: 'absolute', top: 0, left: 0 },
 });

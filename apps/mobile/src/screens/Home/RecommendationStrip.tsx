@@ -1,13 +1,11 @@
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
-import { faRankingStar } from '@fortawesome/free-solid-svg-icons/faRankingStar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ActionSheet, type SheetAction } from '../../components/Sheet/ActionSheet';
 import { useDirections } from '../../hooks/useDirections';
-import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { Home } from '../../services/apiTypes';
 import { spacing } from '../../theme/layout';
@@ -18,40 +16,36 @@ import { useHomeSharing } from './useHomeSharing';
 interface RecommendationStripProps {
   home: Home;
   cards: CardContent[];
+  /** Links each card to the community ranking of its dish. */
+  hasDishLinks?: boolean;
 }
 
-export function RecommendationStrip({ home, cards }: RecommendationStripProps): ReactElement {
+export function RecommendationStrip({
+  home,
+  cards,
+  hasDishLinks = false,
+}: RecommendationStripProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useRootNavigation();
-  const localizeName = useLocalizedName();
   const openDirections = useDirections();
   const { shareCard } = useHomeSharing();
   // The card outlives isOpen, so that the sheet keeps its content while it closes.
   const [menu, setMenu] = useState<{ card?: CardContent; isOpen: boolean }>({ isOpen: false });
 
-  const listActions = (card: CardContent): SheetAction[] => {
-    const { restaurant, dish } = card;
-    const actions: SheetAction[] = [
-      {
-        label: t('common:actions.directions'),
-        icon: faDiamondTurnRight,
-        onPress: () => openDirections(restaurant),
-      },
-      {
-        label: t('recommendations.shareOne'),
-        icon: faArrowUpFromBracket,
-        onPress: () => shareCard(home, card),
-      },
-    ];
-    if (dish) {
-      actions.push({
-        label: t('recommendations.browseDish', { dish: localizeName(dish.name) }),
-        icon: faRankingStar,
-        onPress: () => navigation.navigate('Browse', { dishId: dish.id }),
-      });
-    }
-    return actions;
-  };
+  const listActions = (card: CardContent): SheetAction[] => [
+    {
+      label: t('common:actions.directions'),
+      icon: faDiamondTurnRight,
+      onPress: () => openDirections(card.restaurant),
+    },
+    {
+      label: t('recommendations.shareOne'),
+      icon: faArrowUpFromBracket,
+      onPress: () => shareCard(home, card),
+    },
+  ];
+
+  const openDish = (dishId: string) => navigation.navigate('Browse', { dishId });
 
   return (
     <>
@@ -72,6 +66,7 @@ export function RecommendationStrip({ home, cards }: RecommendationStripProps): 
             onPress={() =>
               navigation.navigate('RestaurantDetail', { restaurantId: card.restaurant.id })
             }
+            onOpenDish={hasDishLinks ? openDish : undefined}
             onOpenMenu={() => setMenu({ card, isOpen: true })}
           />
         ))}

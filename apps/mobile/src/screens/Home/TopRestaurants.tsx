@@ -22,6 +22,7 @@ export function TopRestaurants({ home }: { home: Home }): ReactElement {
   const { pickedNeighbourhood: picked } = useLocation();
   const isFromCentre = picked?.lat === home.origin.lat && picked.lng === home.origin.lng;
   const isEmpty = home.topRestaurants.length === 0;
+  const isBelowPersonal = isEmpty && home.personalRecommendations.length > 0;
   const seeAllAction = {
     label: t('common:actions.seeAll'),
     onPress: () => navigation.navigate('Browse'),
@@ -37,15 +38,15 @@ export function TopRestaurants({ home }: { home: Home }): ReactElement {
             : undefined
         }
         action={isEmpty ? undefined : seeAllAction}
-        style={styles.header}
+        style={!isBelowPersonal && styles.header}
       />
       {isEmpty ? (
         <Card>
           <EmptyState
             layout="compact"
             artwork={illustrations.ranking}
-            title={t('top.emptyTitle')}
-            message={t('top.emptyMessage')}
+            title={t(isBelowPersonal ? 'top.waitingTitle' : 'top.emptyTitle')}
+            message={t(isBelowPersonal ? 'top.waitingMessage' : 'top.emptyMessage')}
             action={{ label: t('top.rank'), onPress: () => navigation.navigate('Search') }}
             secondaryAction={{
               label: t('top.import'),

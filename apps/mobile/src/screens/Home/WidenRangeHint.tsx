@@ -9,14 +9,14 @@ import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { RangeM } from '../../services/apiTypes';
 import { radii, spacing } from '../../theme/layout';
 import { formatDistance } from '../../utils/distance';
-import { RANGE_OPTIONS_M } from '../../utils/rangeOptions';
+import { findWiderRangeM } from '../../utils/rangeOptions';
 
 /** Offers the next range after `rangeM`, and renders nothing at the widest. */
 export function WidenRangeHint({ rangeM }: { rangeM: RangeM }): ReactNode {
   const { t } = useTranslation('home');
   const { setRangeM } = useLocation();
   const styles = useStyles();
-  const widerRangeM = RANGE_OPTIONS_M.find((option) => option > rangeM);
+  const widerRangeM = findWiderRangeM(rangeM);
   if (widerRangeM === undefined) {
     return null;
   }

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/Toast/showToast';
-import { usePlatformServices } from '../../contexts/PlatformServicesContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
+import { useShareText } from '../../hooks/useShareText';
 import type { Home, RestaurantSummary } from '../../services/apiTypes';
 import { computeDistanceMeters, computeWalkingMinutes } from '../../utils/distance';
 import { joinMetadata } from '../../utils/joinMetadata';
@@ -20,15 +18,9 @@ const joinLines = (...lines: string[]) => lines.filter(Boolean).join('\n');
 
 export function useHomeSharing(): HomeSharing {
   const { t } = useTranslation(['home', 'common']);
-  const { share } = usePlatformServices();
+  const shareText = useShareText();
   const { formatCategory } = useFormatters();
   const localizeName = useLocalizedName();
-  const getErrorMessage = useErrorMessage();
-
-  const shareText = (message: string) =>
-    void share
-      .shareText(message)
-      .catch((error) => showToast({ type: 'error', title: getErrorMessage(error) }));
 
   const formatEntry = (home: Home, restaurant: RestaurantSummary, description: string) => {
     const count = computeWalkingMinutes(computeDistanceMeters(home.origin, restaurant));

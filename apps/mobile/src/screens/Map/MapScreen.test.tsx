@@ -51,6 +51,16 @@ it('draws a small cluster as one pin with the number of the others', async () =>
   expect(await screen.findByLabelText('3 places, zoom in')).toHaveTextContent('+2');
 });
 
+it('offers ranking once a view of the whole city is still empty', async () => {
+  servePins([]);
+  await openMap();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Zoom out' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Zoom out' }));
+
+  expect(await screen.findByRole('button', { name: 'Rank a place' })).toBeOnTheScreen();
+});
+
 it('offers Retry when the pins fail to load', async () => {
   mockServer.onGet('/map').networkError();
   await openMap();
@@ -70,7 +80,7 @@ it('offers the system settings when location is blocked', async () => {
   await openMap(platformServices);
 
   fireEvent.press(await screen.findByRole('button', { name: 'My location' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
 
   await waitFor(() => expect(platformServices.location.openSettings).toHaveBeenCalled());
 });

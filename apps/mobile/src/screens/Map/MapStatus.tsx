@@ -13,7 +13,8 @@ import { createRegion, isInRegion } from './mapRegion';
 import type { MapPinsQuery } from './useMapPins';
 
 const ZOOM_OUT_FACTOR = 4;
-const MAX_SPAN_DEGREES = 60;
+/** About the width of a city. A wider view that is still empty offers ranking instead. */
+const MAX_ZOOM_OUT_SPAN_DEGREES = 0.15;
 
 interface MapStatusProps {
   query: MapPinsQuery;
@@ -33,12 +34,15 @@ export function MapStatus({
   const { t } = useTranslation(['map', 'common']);
   const navigation = useRootNavigation();
   const { status } = useLocation();
+  const needsOrigin = status === 'needsPermission' || status === 'needsNeighbourhood';
 
-  if (query.pins.some((pin) => isInRegion(pin, region))) {
-    const needsOrigin = status === 'needsPermission' || status === 'needsNeighbourhood';
+  if (needsOrigin && query.error === null) {
     const onPress = () => navigation.navigate('NeighbourhoodPicker');
     const action = { label: t('status.pickNeighbourhood'), onPress };
-    return needsOrigin ? <StatusBubble message={t('status.noOrigin')} action={action} /> : null;
+    return <StatusBubble message={t('status.noOrigin')} action={action} />;
+  }
+  if (query.pins.some((pin) => isInRegion(pin, region))) {
+    return null;
   }
   if (query.isFetching) {
     return <StatusBubble message={t('status.loading')} />;
@@ -51,10 +55,14 @@ export function MapStatus({
     const action = { label: t('status.showAll'), onPress: onClearCategory };
     return <StatusBubble message={t('status.emptyCategory')} action={action} />;
   }
-  const spanDegrees = Math.min(region.lngDelta * ZOOM_OUT_FACTOR, MAX_SPAN_DEGREES);
-  const onPress = () => onMove(createRegion(region, spanDegrees));
+  const zoomOutAction = {
+    label: t('status.zoomOut'),
+    onPress: () => onMove(createRegion(region, region.lngDelta * ZOOM_OUT_FACTOR)),
+  };
+  const rankAction = { label: t('status.rank'), onPress: () => navigation.navigate('Search') };
+  const canZoomOut = region.lngDelta < MAX_ZOOM_OUT_SPAN_DEGREES;
   return (
-    <StatusBubble message={t('status.empty')} action={{ label: t('status.zoomOut'), onPress }} />
+    <StatusBubble message={t('status.empty')} action={canZoomOut ? zoomOutAction : rankAction} />
   );
 }
 
@@ -71,7 +79,7 @@ function StatusBubble({ message, action }: StatusBubbleProps): ReactElement {
   return (
     <View aria-live="polite" style={styles.bubble}>
       {!action && <ActivityIndicator aria-hidden size="small" color={colors.primary} />}
-      <Text>{message}</Text>
+      <Text style={styles.message}>{message}</Text>
       {action && <Button variant="text" size="small" {...action} />}
     </View>
   );
@@ -84,8 +92,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       maxWidth: '92%',
       alignSelf: 'center',
       flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignContent: 'center',
       alignItems: 'center',
       justifyContent: 'center',
       columnGap: spacing.md,
@@ -96,5 +102,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.card,
       boxShadow: shadows.floating,
     },
+    message: { flexShrink: 1, paddingVertical: spacing.sm },
   }),
 );

@@ -1,13 +1,10 @@
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { showToast } from '../../components/Toast/showToast';
-import { useConfirm } from '../../contexts/ConfirmContext';
-import { useLocation } from '../../contexts/LocationContext';
-import { usePlatformServices } from '../../contexts/PlatformServicesContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useDeviceLocationAction } from '../../hooks/useDeviceLocationAction';
 import type { Coordinates } from '../../platform/types';
 
 interface MyLocationButtonProps {
@@ -16,35 +13,8 @@ interface MyLocationButtonProps {
 
 export function MyLocationButton({ onLocated }: MyLocationButtonProps): ReactElement {
   const { t } = useTranslation('map');
-  const { location } = usePlatformServices();
-  const { selectDeviceLocation } = useLocation();
   const styles = useStyles();
-  const confirm = useConfirm();
-  const [isLocating, setIsLocating] = useState(false);
-
-  async function offerSettings(): Promise<void> {
-    const shouldOpenSettings = await confirm({
-      title: t('location.denied'),
-      message: t('location.deniedMessage'),
-      confirmLabel: t('location.openSettings'),
-    });
-    if (shouldOpenSettings) {
-      await location.openSettings();
-    }
-  }
-
-  async function handlePress(): Promise<void> {
-    setIsLocating(true);
-    const result = await selectDeviceLocation();
-    setIsLocating(false);
-    if (result.status === 'located') {
-      onLocated(result.coordinates);
-    } else if (result.status === 'blocked') {
-      await offerSettings();
-    } else {
-      showToast({ type: 'info', title: t(`location.${result.status}`) });
-    }
-  }
+  const { selectDevice, isLocating } = useDeviceLocationAction(onLocated);
 
   return (
     <IconButton
@@ -52,9 +22,9 @@ export function MyLocationButton({ onLocated }: MyLocationButtonProps): ReactEle
       icon={faLocationCrosshairs}
       color="primary"
       iconSize={20}
-      label={t('location.action')}
+      label={t('myLocation')}
       isDisabled={isLocating}
-      onPress={handlePress}
+      onPress={selectDevice}
       style={styles.button}
     />
   );

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDirections } from '../../hooks/useDirections';
+import { useProximityLabel } from '../../hooks/useProximityLabel';
 import { useStartRegistration } from '../../hooks/useStartRegistration';
 import { useBottomInset } from '../../navigation/useBottomInset';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -35,7 +36,8 @@ export function PinCard({ pin, onClose }: PinCardProps): ReactElement {
   const bottomInset = useBottomInset();
   const openDirections = useDirections();
   const startRegistration = useStartRegistration();
-  const { formatSubtitle, formatProximity, formatRankerCount } = usePinLabels();
+  const { formatSubtitle, formatRankerCount } = usePinLabels();
+  const formatProximity = useProximityLabel();
   useAndroidBack(useIsFocused(), onClose);
 
   return (

@@ -2,7 +2,9 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CategoryFilter } from '../../components/CategoryFilter';
 import { Screen } from '../../components/Screen';
+import { StatusBarScrim } from '../../components/StatusBarScrim';
 import { useLocation } from '../../contexts/LocationContext';
 import { usePlatformServices } from '../../contexts/PlatformServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -10,7 +12,6 @@ import { useBottomInset } from '../../navigation/useBottomInset';
 import type { MapRegion, MapViewHandle } from '../../platform/types';
 import type { Category, MapPin } from '../../services/apiTypes';
 import { spacing } from '../../theme/layout';
-import { CategoryFilter } from '../../components/CategoryFilter';
 import { createRegion, DEFAULT_REGION } from './mapRegion';
 import { MapStatus } from './MapStatus';
 import { MyLocationButton } from './MyLocationButton';
@@ -22,8 +23,8 @@ import { useAutomaticCamera } from './useAutomaticCamera';
 import { useMapMarkers } from './useMapMarkers';
 import { useMapPins } from './useMapPins';
 
-/** The fraction of the map's height below its centre at which the card starts to cover pins. */
-const UNCOVERED_FRACTION = 0.1;
+/** A selected pin stays this fraction of the map's height above its centre, clear of the card. */
+const SELECTION_OFFSET_FRACTION = 0.05;
 /** Keeps the controls clear of the map provider's logo and legal notice. */
 const LEGAL_NOTICE_HEIGHT = 32;
 
@@ -50,8 +51,11 @@ export function PinMap(): ReactElement {
     haptics.trigger('selection');
     setIsListOpen(false);
     setSelectedPin(pin);
-    if (region !== null && pin.lat < region.lat - region.latDelta * UNCOVERED_FRACTION) {
-      moveTo(createRegion(pin, region.lngDelta));
+    if (region !== null) {
+      const maxCentreLat = pin.lat - region.latDelta * SELECTION_OFFSET_FRACTION;
+      if (region.lat > maxCentreLat) {
+        moveTo(createRegion({ lat: maxCentreLat, lng: pin.lng }, region.lngDelta));
+      }
     }
   }
 
@@ -89,6 +93,7 @@ export function PinMap(): ReactElement {
         bottomInset={bottomInset}
         style={StyleSheet.absoluteFill}
       />
+      <StatusBarScrim />
       <View style={[styles.topControls, { top: topInset + spacing.sm }]}>
         <SearchEntry />
         <CategoryFilter category={category} onSelect={selectCategory} />

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { RankRow } from '../../components/RankRow';
 import { RestaurantArtwork } from '../../components/RestaurantArtwork';
+import { useProximityLabel } from '../../hooks/useProximityLabel';
 import type { MapPin } from '../../services/apiTypes';
+import { wrapMetadata } from '../../utils/wrapMetadata';
 import { usePinLabels } from './usePinLabels';
 
 interface PinRowProps {
@@ -11,14 +13,15 @@ interface PinRowProps {
 }
 
 export function PinRow({ pin, rank, onPress }: PinRowProps): ReactElement {
-  const { formatSubtitle, formatProximity, formatRankerCount } = usePinLabels();
+  const { formatSubtitle, formatRankerCount } = usePinLabels();
+  const formatProximity = useProximityLabel();
 
   return (
     <RankRow
       rank={rank}
       leading={<RestaurantArtwork category={pin.category} />}
       title={pin.name}
-      subtitle={formatSubtitle(pin)}
+      subtitle={wrapMetadata(formatSubtitle(pin))}
       metric={formatProximity(pin, 'minutes')}
       metricCaption={formatRankerCount(pin)}
       onPress={onPress}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapPin as MapPinView } from '../../components/MapPin';
 import { Text } from '../../components/Text';
@@ -14,7 +14,10 @@ interface StackedPinProps {
 }
 
 /** A small cluster, drawn as its best pin with the number of the others. */
-export function StackedPin({ bestPin, pinCount }: StackedPinProps): ReactElement {
+export const StackedPin = memo(function StackedPin({
+  bestPin,
+  pinCount,
+}: StackedPinProps): ReactElement {
   const styles = useStyles();
 
   return (
@@ -30,7 +33,7 @@ export function StackedPin({ bestPin, pinCount }: StackedPinProps): ReactElement
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({

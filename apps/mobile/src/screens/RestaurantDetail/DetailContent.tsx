@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { ErrorState } from '../../components/ErrorState';
 import { PhotoViewer } from '../../components/PhotoViewer';
 import { Pressable } from '../../components/Pressable';
+import { RefreshNotice } from '../../components/RefreshNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import type { RestaurantDetail, RestaurantSummary } from '../../services/apiTypes';
 import { spacing } from '../../theme/layout';
 import { DetailActions } from './DetailActions';
@@ -28,6 +29,7 @@ interface DetailContentProps {
   /** Undefined while only the cached summary is known. */
   detail: RestaurantDetail | undefined;
   error: Error | null;
+  isFetching: boolean;
   onRefresh: () => Promise<unknown>;
 }
 
@@ -35,9 +37,11 @@ export function DetailContent({
   restaurant,
   detail,
   error,
+  isFetching,
   onRefresh,
 }: DetailContentProps): ReactElement {
   const { t } = useTranslation('restaurant');
+  const isOffline = useIsOffline();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useSharedValue(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -98,7 +102,13 @@ export function DetailContent({
         />
         {tab === 'overview' ? (
           <View>
-            {!detail && error && <ErrorState error={error} onRetry={onRefresh} layout="compact" />}
+            {!detail && error && !isOffline && (
+              <RefreshNotice
+                message={t('detail.loadFailed')}
+                isRetrying={isFetching}
+                onRetry={onRefresh}
+              />
+            )}
             <OverviewTab
               restaurant={restaurant}
               detail={detail}

@@ -1,13 +1,12 @@
-import { useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { ArtworkImage } from '../../components/ArtworkImage';
 import { CoverPhoto } from '../../components/CoverPhoto';
 import { GradientSurface } from '../../components/GradientSurface';
-import { useTheme } from '../../contexts/ThemeContext';
+import { StatusBarScrim } from '../../components/StatusBarScrim';
 import type { RestaurantSummary } from '../../services/apiTypes';
 import { getFoodArtwork } from '../../theme/foodArtwork';
 import { spacing } from '../../theme/layout';
@@ -38,27 +37,9 @@ export function DetailHero({ restaurant, scrollOffset }: DetailHeroProps): React
       <GradientSurface tint={artwork.tint} style={styles.surface}>
         <ArtworkImage artwork={artwork} size={ARTWORK_SIZE} />
         <CoverPhoto photoUrl={restaurant.photoUrl} />
-        {restaurant.photoUrl ? <StatusBarScrim height={insets.top * 2} /> : null}
+        {restaurant.photoUrl ? <StatusBarScrim /> : null}
       </GradientSurface>
     </Animated.View>
-  );
-}
-
-/** Keeps the status bar legible over a photo. */
-function StatusBarScrim({ height }: { height: number }) {
-  const { background } = useTheme().colors;
-  const gradientId = useId();
-
-  return (
-    <Svg width="100%" height={height} style={styles.scrim}>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={background} stopOpacity={0.8} />
-          <Stop offset="1" stopColor={background} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
   );
 }
 
@@ -71,5 +52,4 @@ const styles = StyleSheet.create({
     paddingBottom: CARD_OVERLAP + spacing.sm,
     borderRadius: 0,
   },
-  scrim: { position: 'absolute', top: 0, left: 0 },
 });

@@ -59,7 +59,13 @@ export function RestaurantDetailScreen({
 
   return (
     <PostMenuProvider>
-      <DetailContent restaurant={restaurant} detail={detail} error={error} onRefresh={refresh} />
+      <DetailContent
+        restaurant={restaurant}
+        detail={detail}
+        error={error}
+        isFetching={isFetching}
+        onRefresh={refresh}
+      />
     </PostMenuProvider>
   );
 }

@@ -9,15 +9,13 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { StatRow } from '../../components/StatRow';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
-import { useLocation } from '../../contexts/LocationContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
+import { useProximityLabel } from '../../hooks/useProximityLabel';
 import type { RestaurantDetail, RestaurantSummary } from '../../services/apiTypes';
 import { spacing } from '../../theme/layout';
-import { computeDistanceMeters, computeWalkingMinutes, formatDistance } from '../../utils/distance';
 import { joinMetadata } from '../../utils/joinMetadata';
 
-const MAX_WALKING_METERS = 3000;
 const UNKNOWN_VALUE = '–';
 
 interface SummaryCardProps {
@@ -27,15 +25,9 @@ interface SummaryCardProps {
 }
 
 export function SummaryCard({ restaurant, detail }: SummaryCardProps): ReactElement {
-  const { t } = useTranslation();
   const { formatCategory } = useFormatters();
   const localizeName = useLocalizedName();
-  const { origin } = useLocation();
-
-  const describeDistance = (meters: number) =>
-    meters <= MAX_WALKING_METERS
-      ? t('units.walkingMinutes', { count: computeWalkingMinutes(meters) })
-      : formatDistance(meters);
+  const formatProximity = useProximityLabel();
 
   return (
     <Card style={styles.card}>
@@ -46,8 +38,8 @@ export function SummaryCard({ restaurant, detail }: SummaryCardProps): ReactElem
         <Text color="secondaryText">
           {joinMetadata(
             formatCategory(restaurant.category),
-            restaurant.address || localizeName(restaurant.neighbourhood.name),
-            origin ? describeDistance(computeDistanceMeters(origin, restaurant)) : undefined,
+            localizeName(restaurant.neighbourhood.name),
+            formatProximity(restaurant, 'walkingMinutes'),
           )}
         </Text>
       </View>

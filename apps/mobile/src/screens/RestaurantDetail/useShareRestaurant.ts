@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/Toast/showToast';
-import { usePlatformServices } from '../../contexts/PlatformServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
+import { useShareText } from '../../hooks/useShareText';
 import type { RestaurantSummary } from '../../services/apiTypes';
 import { joinMetadata } from '../../utils/joinMetadata';
 
 /** Returns a function that shares a restaurant as text that is useful without the app. */
 export function useShareRestaurant(): (restaurant: RestaurantSummary) => void {
   const { t } = useTranslation('restaurant');
-  const { share } = usePlatformServices();
+  const shareText = useShareText();
   const { formatCategory } = useFormatters();
   const localizeName = useLocalizedName();
 
@@ -18,8 +17,6 @@ export function useShareRestaurant(): (restaurant: RestaurantSummary) => void {
     const scope = localizeName(neighbourhood.name);
     const standing = rank ? t('detail.sharedRank', { rank, scope }) : scope;
     const lines = [name, joinMetadata(formatCategory(category), standing), address];
-    share
-      .shareText(lines.filter(Boolean).join('\n'))
-      .catch(() => showToast({ type: 'error', title: t('shareFailed') }));
+    shareText(lines.filter(Boolean).join('\n'));
   };
 }

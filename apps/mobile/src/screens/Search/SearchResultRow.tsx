@@ -8,12 +8,11 @@ import { IconButton } from '../../components/IconButton';
 import { RankRow } from '../../components/RankRow';
 import { RestaurantArtwork } from '../../components/RestaurantArtwork';
 import { StatusPill } from '../../components/StatusPill';
-import { useLocation } from '../../contexts/LocationContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
+import { useProximityLabel } from '../../hooks/useProximityLabel';
 import type { SearchResult } from '../../services/apiTypes';
-import { computeDistanceMeters, formatDistance } from '../../utils/distance';
 import { joinMetadata } from '../../utils/joinMetadata';
 
 const NARROW_WINDOW_WIDTH = 350;
@@ -27,20 +26,19 @@ interface SearchResultRowProps {
 }
 
 export function SearchResultRow({
-  result: { restaurant, matchedDish, isNearby },
+  result: { restaurant, matchedDish },
   ownPosition,
   onOpen,
   onRegister,
 }: SearchResultRowProps): ReactElement {
   const { t } = useTranslation(['search', 'common']);
-  const { formatCategory, formatWalkingTime } = useFormatters();
+  const { formatCategory } = useFormatters();
   const localizeName = useLocalizedName();
   const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const { origin } = useLocation();
+  const formatProximity = useProximityLabel();
   const { name, category, photoUrl, neighbourhood, neighbourhoodRank } = restaurant;
   const scope = localizeName(neighbourhood.name);
-  const formatLength = isNearby ? formatWalkingTime : formatDistance;
 
   const renderTrailing = () => {
     if (restaurant.isClosed) {
@@ -73,7 +71,7 @@ export function SearchResultRow({
       subtitle={[
         joinMetadata(
           matchedDish ? localizeName(matchedDish.name) : formatCategory(category),
-          origin ? formatLength(computeDistanceMeters(origin, restaurant)) : undefined,
+          formatProximity(restaurant, 'minutes'),
         ),
         neighbourhoodRank ? t('common:units.rankIn', { rank: neighbourhoodRank, scope }) : scope,
       ].join('\n')}

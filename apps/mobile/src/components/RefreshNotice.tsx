@@ -2,29 +2,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { radii, spacing } from '../../theme/layout';
+import { Button } from './Button';
+import { Text } from './Text';
+import { createThemedStyles } from '../hooks/createThemedStyles';
+import { radii, spacing } from '../theme/layout';
 
 interface RefreshNoticeProps {
+  message: string;
   isRetrying: boolean;
   onRetry: () => void;
 }
 
-export function RefreshNotice({ isRetrying, onRetry }: RefreshNoticeProps): ReactElement {
-  const { t } = useTranslation(['home', 'common']);
+/** Reports a failed request above content that is still worth showing. */
+export function RefreshNotice({ message, isRetrying, onRetry }: RefreshNoticeProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
     <View role="alert" style={styles.notice}>
       <Text variant="metadata" style={styles.message}>
-        {t('refreshFailed')}
+        {message}
       </Text>
       <Button
         variant="text"
         size="small"
-        label={t('common:actions.retry')}
+        label={t('actions.retry')}
         isLoading={isRetrying}
         onPress={onRetry}
       />
