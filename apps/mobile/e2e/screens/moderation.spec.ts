@@ -45,7 +45,7 @@ test('the queue is accessible on each tab', async ({ page, openApp }) => {
   await page.getByRole('tab', { name: /^Places/ }).click();
   await auditOnceVisible(page, 'Mark closed', 'moderation-places');
   await page.getByRole('tab', { name: /^Duplicates/ }).click();
-  await auditOnceVisible(page, 'Not the same', 'moderation-duplicates');
+  await auditOnceVisible(page, / apart$/, 'moderation-duplicates');
 });
 
 test('the merge preview and the correction form are accessible', async ({ page, openApp }) => {
@@ -56,7 +56,7 @@ test('the merge preview and the correction form are accessible', async ({ page, 
   await auditRequestStates(page, {
     screenName: 'merge',
     pathPattern: '/moderation/merge*',
-    openScreen: () => getButton(page, 'Review merge').first().click(),
+    openScreen: () => getButton(page, 'Review').first().click(),
   });
   await auditOnceVisible(page, 'Which one should stay?', 'merge-content');
   await getButton(page, 'Back').click();
@@ -112,7 +112,7 @@ test('long names are accessible', async ({ page, openApp, origin, user }) => {
 
   await page.getByRole('tab', { name: /^Places/ }).click();
   const reportCard = page.getByRole('article', { name: LONG_RESTAURANT_NAME }).last();
-  await getButton(reportCard, 'Review merge').click();
+  await getButton(reportCard, 'Review').click();
   await auditOnceVisible(page, /different branches/, 'merge-long');
   await getButton(page, 'Back').click();
 

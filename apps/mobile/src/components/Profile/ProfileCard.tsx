@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAuth } from '../../contexts/AuthContext';
 import { useBadgeTitle } from '../../hooks/useBadgeTitle';
 import type { FollowRelation } from '../../hooks/useFollows';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { Profile } from '../../services/apiTypes';
 import { spacing } from '../../theme/layout';
@@ -19,6 +20,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
   const { requireSignIn } = useAuth();
   const navigation = useRootNavigation();
   const getBadgeTitle = useBadgeTitle();
+  const isLargeText = useIsLargeText();
   const { user, followerCount } = profile;
   const earnedBadges = profile.badges.filter((badge) => badge.earnedAt);
   const titleBadge = earnedBadges.find((badge) => badge.type !== 'first_ten');
@@ -28,9 +30,9 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, !isLargeText && styles.identityRow]}>
         <Avatar user={user} size={60} />
-        <View style={styles.texts}>
+        <View style={!isLargeText && styles.textsInRow}>
           <Text variant="heading" role="heading">
             {user.nickname}
           </Text>
@@ -59,6 +61,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  texts: { flex: 1 },
+  identity: { gap: 14 },
+  identityRow: { flexDirection: 'row', alignItems: 'center' },
+  textsInRow: { flex: 1 },
 });

@@ -66,7 +66,8 @@ function BadgeList({ query }: { query: UseQueryResult<Profile> }) {
   const requiredCount = lockedBadges[0]?.requiredCount;
 
   return (
-    <ScreenScrollView onRefresh={refetch}>
+    // No badge is a control, so the list itself takes the focus of a hardware keyboard.
+    <ScreenScrollView tabIndex={0} onRefresh={refetch}>
       {earnedBadges.length > 0 && (
         <SectionHeader title={t('badges.summary', { count: earnedBadges.length })} />
       )}

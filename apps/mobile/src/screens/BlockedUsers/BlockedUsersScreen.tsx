@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { DividedRows } from '../../components/DividedRows';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { GuestState } from '../../components/GuestState';
-import { RankRow } from '../../components/RankRow';
 import { RowListSkeleton } from '../../components/RowListSkeleton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
+import { UserRow } from '../../components/UserRow';
 import { useAuth } from '../../contexts/AuthContext';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/useBlocks';
 import type { UserSummary } from '../../services/apiTypes';
@@ -72,10 +71,9 @@ function BlockedUserRow({ user }: { user: UserSummary }) {
   const unblockUser = useUnblockUser();
 
   return (
-    <RankRow
-      leading={<Avatar user={user} />}
-      title={user.nickname}
-      trailing={
+    <UserRow
+      user={user}
+      action={
         <Button
           variant="secondary"
           size="small"

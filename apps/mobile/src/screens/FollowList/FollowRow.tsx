@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components/Avatar';
 import { FollowButton } from '../../components/FollowButton';
-import { RankRow } from '../../components/RankRow';
+import { UserRow } from '../../components/UserRow';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { UserListItem } from '../../services/apiTypes';
 
@@ -13,11 +12,10 @@ export function FollowRow({ item }: { item: UserListItem }): ReactElement {
   const { user, rankedCount, isFollowing } = item;
 
   return (
-    <RankRow
-      leading={<Avatar user={user} />}
-      title={user.nickname}
+    <UserRow
+      user={user}
       subtitle={t('follow.rankedCount', { count: rankedCount })}
-      trailing={<FollowButton user={user} isFollowing={isFollowing} size="small" />}
+      action={<FollowButton user={user} isFollowing={isFollowing} size="small" />}
       onPress={() => navigation.navigate('Profile', { userId: user.id })}
     />
   );

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { PostPhoto } from '../../components/PostPhoto';
-import { RankRow } from '../../components/RankRow';
 import { StatusPill } from '../../components/StatusPill';
 import { Text } from '../../components/Text';
+import { UserRow } from '../../components/UserRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { PostReportReason, ReportedPost } from '../../services/apiTypes';
@@ -67,12 +66,11 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactElement
         />
       }
     >
-      <RankRow
-        leading={<Avatar user={author} />}
-        title={author.nickname}
+      <UserRow
+        user={author}
         subtitle={post.restaurantName}
         onPress={() => navigation.navigate('Profile', { userId: author.id })}
-        trailing={
+        action={
           <Button
             variant="secondary"
             size="small"

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { DividedRows } from '../../components/DividedRows';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { RankRow } from '../../components/RankRow';
 import { RowListSkeleton } from '../../components/RowListSkeleton';
+import { UserRow } from '../../components/UserRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useModerationAction, useSuspensions } from '../../hooks/useModeration';
 import { api } from '../../services/api';
@@ -50,11 +49,10 @@ function SuspensionRow({ user, suspendedAt }: Suspension) {
   });
 
   return (
-    <RankRow
-      leading={<Avatar user={user} />}
-      title={nickname}
+    <UserRow
+      user={user}
       subtitle={t('suspension.since', { date: formatShortDate(suspendedAt) })}
-      trailing={
+      action={
         <Button
           size="small"
           label={t('suspension.reinstate')}
