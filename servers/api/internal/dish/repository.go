@@ -52,34 +52,21 @@ func (repository repository) listTags(ctx context.Context, restaurantID uuid.UUI
 	return tags, nil
 }
 
-// votesQuery selects the chosen dishes that count towards tags.
-// A visit that a merge removed still counts, because its user did not withdraw it.
-const votesQuery = `
-	SELECT visit.id AS visit_id, visit.restaurant_id, visit.user_id, choice.dish_id
-	FROM visits visit JOIN visit_dishes choice ON choice.visit_id = visit.id
-	WHERE visit.status <> 'removed' OR visit.merged_into IS NOT NULL`
-
 // replaceVisitDishesQuery changes each count by one, since a recount would read every visit to the restaurant.
 const replaceVisitDishesQuery = `
-	WITH other_votes AS (
-		SELECT dish_id FROM (` + votesQuery + `) vote
-		WHERE restaurant_id = @restaurantID AND user_id = (SELECT user_id FROM visits WHERE id = @visitID) AND visit_id <> @visitID
-	), added AS (
+	WITH added AS (
 		INSERT INTO visit_dishes (visit_id, dish_id) SELECT @visitID, unnest(CAST(@dishIDs AS text[]))
 		ON CONFLICT DO NOTHING RETURNING dish_id
 	), removed AS (
 		DELETE FROM visit_dishes WHERE visit_id = @visitID AND dish_id <> ALL(@dishIDs) RETURNING dish_id
-	), withdrawn AS (
-		SELECT dish_id FROM removed EXCEPT SELECT dish_id FROM other_votes
 	), incremented AS (
-		INSERT INTO dish_tags (restaurant_id, dish_id, count)
-		SELECT @restaurantID, dish_id, 1 FROM added WHERE dish_id NOT IN (SELECT dish_id FROM other_votes)
+		INSERT INTO dish_tags (restaurant_id, dish_id, count) SELECT @restaurantID, dish_id, 1 FROM added
 		ON CONFLICT (restaurant_id, dish_id) DO UPDATE SET count = dish_tags.count + 1
 	), decremented AS (
 		UPDATE dish_tags SET count = count - 1
-		WHERE restaurant_id = @restaurantID AND dish_id IN (SELECT dish_id FROM withdrawn) AND count > 1
+		WHERE restaurant_id = @restaurantID AND dish_id IN (SELECT dish_id FROM removed) AND count > 1
 	)
-	DELETE FROM dish_tags WHERE restaurant_id = @restaurantID AND dish_id IN (SELECT dish_id FROM withdrawn) AND count = 1`
+	DELETE FROM dish_tags WHERE restaurant_id = @restaurantID AND dish_id IN (SELECT dish_id FROM removed) AND count = 1`
 
 func (repository repository) replaceVisitDishes(ctx context.Context, visitID, restaurantID uuid.UUID, dishIDs []string) error {
 	// A nil array would be NULL.
@@ -105,7 +92,9 @@ func (repository repository) lockRestaurants(ctx context.Context, restaurantIDs 
 const insertTagsQuery = `
 	INSERT INTO dish_tags (restaurant_id, dish_id, count)
 	SELECT restaurant_id, dish_id, count(*) FROM (
-		SELECT DISTINCT restaurant_id, dish_id, user_id FROM (` + votesQuery + `) vote WHERE restaurant_id = ANY(@restaurantIDs)
+		SELECT DISTINCT visit.restaurant_id, choice.dish_id, visit.user_id
+		FROM visits visit JOIN visit_dishes choice ON choice.visit_id = visit.id
+		WHERE visit.restaurant_id = ANY(@restaurantIDs) AND visit.status <> 'removed'
 		UNION ALL
 		SELECT restaurant_id, dish_id, NULL
 		FROM unnest(CAST(@impliedRestaurantIDs AS uuid[]), CAST(@impliedDishIDs AS text[])) implied (restaurant_id, dish_id)

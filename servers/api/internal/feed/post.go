@@ -30,6 +30,12 @@ type Post struct {
 	CreatedAt time.Time
 }
 
+// VisitEdit tells which of a visit's fields an update set.
+type VisitEdit struct {
+	HasNote  bool
+	HasPhoto bool
+}
+
 func (post Post) getCursor() pagination.Cursor {
 	return pagination.Cursor{CreatedAt: post.CreatedAt, ID: post.ID}
 }

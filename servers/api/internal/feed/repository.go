@@ -35,11 +35,13 @@ func (repository repository) insert(ctx context.Context, visitID uuid.UUID, now 
 	return nil
 }
 
-func (repository repository) copyVisitContent(ctx context.Context, visitID uuid.UUID) error {
+func (repository repository) copyVisitContent(ctx context.Context, visitID uuid.UUID, edit VisitEdit) error {
 	err := repository.db.Session(ctx).Exec(`
-		UPDATE posts SET text = visits.note, photo_url = visits.photo_url
+		UPDATE posts SET
+			text = CASE WHEN ? THEN visits.note ELSE posts.text END,
+			photo_url = CASE WHEN ? THEN visits.photo_url ELSE posts.photo_url END
 		FROM visits
-		WHERE posts.visit_id = ? AND posts.status = 'visible' AND visits.id = posts.visit_id`, visitID).Error
+		WHERE posts.visit_id = ? AND posts.status = 'visible' AND visits.id = posts.visit_id`, edit.HasNote, edit.HasPhoto, visitID).Error
 	if err != nil {
 		return fmt.Errorf("update post of visit %s: %w", visitID, err)
 	}

@@ -36,9 +36,10 @@ func (service *Service) CreatePost(ctx context.Context, visitID uuid.UUID) error
 	return service.repository.insert(ctx, visitID, service.Clock.Now())
 }
 
-// SyncPost copies a visit's note and photo to its visible post, if it has one.
-func (service *Service) SyncPost(ctx context.Context, visitID uuid.UUID) error {
-	return service.repository.copyVisitContent(ctx, visitID)
+// SyncPost copies the edited fields of a visit to its visible post, if it has one.
+// It leaves the other field, because after a merge the visit can hold a note or photo that was never posted.
+func (service *Service) SyncPost(ctx context.Context, visitID uuid.UUID, edit VisitEdit) error {
+	return service.repository.copyVisitContent(ctx, visitID, edit)
 }
 
 // DeleteVisitPost erases the content and likes of a visit's visible post, if it has one.

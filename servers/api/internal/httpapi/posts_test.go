@@ -168,6 +168,15 @@ func TestDeletePost_RemovesPostAndKeepsVisit(t *testing.T) {
 	assert.Equal(t, 1, fetchProfile(author, author).RankedCount)
 }
 
+func TestDeletePost_LeavesVisitWithoutPost(t *testing.T) {
+	t.Parallel()
+	author := testserver.New(t).CreateUser()
+
+	author.Delete(getPostPath(createAuthorPost(author))).RequireSuccess()
+
+	assert.False(t, listOwnVisits(author)[0].HasPost)
+}
+
 func TestDeletePost_RejectsAnotherUser(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)

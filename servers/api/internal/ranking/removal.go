@@ -36,7 +36,7 @@ func (service *Service) removeActiveVisit(ctx context.Context, visit visitRow) e
 	if err := service.Dishes.SetVisitDishes(ctx, visit.ID, visit.RestaurantID, nil); err != nil {
 		return err
 	}
-	if err := service.Feed.DeleteVisitPost(ctx, visit.ID); err != nil {
+	if err := service.deletePosts(ctx, visit); err != nil {
 		return err
 	}
 	if visit.Status != StatusRanked {
@@ -49,4 +49,18 @@ func (service *Service) removeActiveVisit(ctx context.Context, visit visitRow) e
 		return err
 	}
 	return service.Similarity.RecordRankingChange(ctx, visit.UserID)
+}
+
+// deletePosts deletes the post of visit, and those of the visits that a merge combined with it.
+func (service *Service) deletePosts(ctx context.Context, visit visitRow) error {
+	mergedVisitIDs, err := service.repository.listMergedVisitIDs(ctx, visit.UserID, visit.RestaurantID)
+	if err != nil {
+		return err
+	}
+	for _, visitID := range append(mergedVisitIDs, visit.ID) {
+		if err := service.Feed.DeleteVisitPost(ctx, visitID); err != nil {
+			return err
+		}
+	}
+	return nil
 }

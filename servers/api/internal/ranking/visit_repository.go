@@ -61,7 +61,7 @@ func (row visitDetailRow) toVisit(restaurant catalog.Summary) Visit {
 const visitDetailsQuery = `
 	SELECT id, restaurant_id, status, position, note, photo_url, memo, created_at,
 		ARRAY(SELECT dish_id FROM visit_dishes WHERE visit_id = visits.id) AS dish_ids,
-		id IN (SELECT visit_id FROM posts WHERE user_id = @userID) AS has_post
+		id IN (SELECT visit_id FROM posts WHERE user_id = @userID AND status <> 'deleted') AS has_post
 	FROM visits WHERE user_id = @userID `
 
 func (repository repository) listVisitDetails(ctx context.Context, userID uuid.UUID) ([]visitDetailRow, error) {

@@ -5,6 +5,8 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+
+	"matjjang.app/api/internal/feed"
 )
 
 // ListVisits returns the user's ranked visits by position, then the unranked ones from newest to oldest.
@@ -90,7 +92,8 @@ func (service *Service) applyVisitUpdate(ctx context.Context, row visitRow, upda
 		if err := service.repository.updateVisit(ctx, row.ID, columns); err != nil {
 			return Visit{}, err
 		}
-		if err := service.Feed.SyncPost(ctx, row.ID); err != nil {
+		edit := feed.VisitEdit{HasNote: update.Note != nil, HasPhoto: update.PhotoURL != nil}
+		if err := service.Feed.SyncPost(ctx, row.ID, edit); err != nil {
 			return Visit{}, err
 		}
 	}
