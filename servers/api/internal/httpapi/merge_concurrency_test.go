@@ -4,7 +4,6 @@ import (
 	"context"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -22,9 +21,7 @@ func (fixture moderationFixture) runDuringTransaction(operation func(ctx context
 			return err
 		}
 		group.Go(request)
-		require.Eventually(fixture.t, func() bool {
-			return fixture.countRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
-		}, time.Minute, 10*time.Millisecond)
+		waitUntilLockIsAwaited(fixture.t, fixture.Server)
 		return nil
 	}))
 }

@@ -139,22 +139,24 @@ func (item *Item) listRestaurantIDs() []uuid.UUID {
 	return item.SuggestionIDs
 }
 
-// replaceMergedIDs replaces each restaurant id that is a key of survivorIDs.
-func (item *Item) replaceMergedIDs(survivorIDs map[uuid.UUID]uuid.UUID) {
+// replaceStaleIDs replaces each restaurant id with its value in currentIDs, and drops those that have none.
+func (item *Item) replaceStaleIDs(currentIDs map[uuid.UUID]uuid.UUID) {
 	replaceIDs := func(restaurantIDs []uuid.UUID) (replacedIDs []uuid.UUID) {
 		for _, restaurantID := range restaurantIDs {
-			if survivorID, isMerged := survivorIDs[restaurantID]; isMerged {
-				restaurantID = survivorID
-			}
-			if !slices.Contains(replacedIDs, restaurantID) {
-				replacedIDs = append(replacedIDs, restaurantID)
+			if currentID, isFound := currentIDs[restaurantID]; isFound && !slices.Contains(replacedIDs, currentID) {
+				replacedIDs = append(replacedIDs, currentID)
 			}
 		}
 		return replacedIDs
 	}
 	item.SuggestionIDs, item.RejectedIDs = replaceIDs(item.SuggestionIDs), replaceIDs(item.RejectedIDs)
-	if item.MatchID != nil {
-		item.setMatch(replaceIDs(item.listRestaurantIDs())[0])
+	if item.MatchID == nil {
+		return
+	}
+	if currentID, isFound := currentIDs[*item.MatchID]; isFound {
+		item.setMatch(currentID)
+	} else {
+		item.MatchID = nil
 	}
 }
 

@@ -43,6 +43,22 @@ func (repository itemRepository) listPendingLinkKeys(ctx context.Context, userID
 	return linkKeys, err
 }
 
+// transferPending makes each pending item of jobID pending in the oldest other job that confirmed the same item.
+func (repository itemRepository) transferPending(ctx context.Context, userID, jobID uuid.UUID) error {
+	err := repository.db.Session(ctx).Exec(`
+		UPDATE import_items SET state = 'pending' WHERE (job_id, index) IN (
+			SELECT DISTINCT ON (item.link_key) item.job_id, item.index
+			FROM import_jobs job JOIN import_items item ON item.job_id = job.id
+			WHERE job.user_id = @userID AND job.id <> @jobID AND item.state = 'resolved' AND item.match_id IS NULL
+				AND item.link_key IN (SELECT link_key FROM import_items WHERE job_id = @jobID AND state = 'pending')
+			ORDER BY item.link_key, job.sequence_number
+		)`, map[string]any{"userID": userID, "jobID": jobID}).Error
+	if err != nil {
+		return fmt.Errorf("transfer pending items of import %s: %w", jobID, err)
+	}
+	return nil
+}
+
 // save inserts items, or updates the columns that review and matching change.
 func (repository itemRepository) save(ctx context.Context, items []*Item) error {
 	for batch := range slices.Chunk(items, saveBatchSize) {
@@ -67,7 +83,7 @@ func (repository itemRepository) save(ctx context.Context, items []*Item) error 
 	return nil
 }
 
-// query returns items whose restaurant ids are current, whatever was merged since they were saved.
+// query returns items whose restaurant ids are current, whatever was merged or purged since they were saved.
 func (repository itemRepository) query(ctx context.Context, query string, arguments ...any) ([]*Item, error) {
 	var rows []itemRow
 	if err := repository.db.Session(ctx).Raw(query, arguments...).Scan(&rows).Error; err != nil {
@@ -80,26 +96,27 @@ func (repository itemRepository) query(ctx context.Context, query string, argume
 		restaurantIDs = append(append(restaurantIDs, items[offset].listRestaurantIDs()...), items[offset].RejectedIDs...)
 	}
 
-	survivorIDs, err := repository.loadSurvivorIDs(ctx, restaurantIDs)
+	currentIDs, err := repository.loadCurrentIDs(ctx, restaurantIDs)
 	if err != nil {
 		return nil, err
 	}
 	for _, item := range items {
-		item.replaceMergedIDs(survivorIDs)
+		item.replaceStaleIDs(currentIDs)
 	}
 	return items, nil
 }
 
-func (repository itemRepository) loadSurvivorIDs(ctx context.Context, restaurantIDs []uuid.UUID) (map[uuid.UUID]uuid.UUID, error) {
-	var merges []struct{ ID, MergedInto uuid.UUID }
+// loadCurrentIDs maps each of restaurantIDs to itself or to its survivor. A purged restaurant has no entry.
+func (repository itemRepository) loadCurrentIDs(ctx context.Context, restaurantIDs []uuid.UUID) (map[uuid.UUID]uuid.UUID, error) {
+	var rows []struct{ ID, CurrentID uuid.UUID }
 	err := repository.db.Session(ctx).Raw(
-		"SELECT id, merged_into FROM restaurants WHERE id = ANY(?) AND merged_into IS NOT NULL", pq.Array(restaurantIDs)).Scan(&merges).Error
+		"SELECT id, coalesce(merged_into, id) AS current_id FROM restaurants WHERE id = ANY(?)", pq.Array(restaurantIDs)).Scan(&rows).Error
 	if err != nil {
-		return nil, fmt.Errorf("load merges of %d restaurants: %w", len(restaurantIDs), err)
+		return nil, fmt.Errorf("load current ids of %d restaurants: %w", len(restaurantIDs), err)
 	}
-	survivorIDs := make(map[uuid.UUID]uuid.UUID, len(merges))
-	for _, merge := range merges {
-		survivorIDs[merge.ID] = merge.MergedInto
+	currentIDs := make(map[uuid.UUID]uuid.UUID, len(rows))
+	for _, row := range rows {
+		currentIDs[row.ID] = row.CurrentID
 	}
-	return survivorIDs, nil
+	return currentIDs, nil
 }

@@ -117,10 +117,14 @@ func (service *Service) GetJob(ctx context.Context, userID, jobID uuid.UUID) (Jo
 	return job, itemSet, err
 }
 
-// DeleteJob cancels or deletes a job, with its input and items. Visits that it added stay.
+// DeleteJob cancels or deletes a job, with its input and items. Visits that it added stay,
+// as do pending items that another job confirmed too.
 func (service *Service) DeleteJob(ctx context.Context, userID, jobID uuid.UUID) error {
 	return service.runWithUserLock(ctx, userID, func(ctx context.Context) error {
 		if _, err := service.jobs.get(ctx, userID, jobID); err != nil {
+			return err
+		}
+		if err := service.items.transferPending(ctx, userID, jobID); err != nil {
 			return err
 		}
 		if err := service.jobs.delete(ctx, jobID); err != nil {
@@ -130,11 +134,12 @@ func (service *Service) DeleteJob(ctx context.Context, userID, jobID uuid.UUID) 
 	})
 }
 
-// runWithUserLock runs operation in a transaction that excludes the user's other import writes.
+// runWithUserLock runs operation in a transaction that excludes the user's other import and ranking writes.
+// It locks the user's row before any restaurant's, in the same order as a merge.
 func (service *Service) runWithUserLock(ctx context.Context, userID uuid.UUID, operation func(ctx context.Context) error) error {
 	return service.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := service.DB.LockKey(ctx, "imports:"+userID.String()); err != nil {
-			return fmt.Errorf("lock imports of user %s: %w", userID, err)
+		if err := service.Ranking.LockUsers(ctx, userID); err != nil {
+			return err
 		}
 		return operation(ctx)
 	})
