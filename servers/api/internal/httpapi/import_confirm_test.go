@@ -141,3 +141,15 @@ func TestConfirmImport_RefusesJobThatIsParsing(t *testing.T) {
 
 	response.AssertError(http.StatusConflict, openapi.ErrorCodeImportNotInReview)
 }
+
+func TestConfirmImport_DoesNotRequeueFavouriteAfterMerge(t *testing.T) {
+	session := newImportSession(t)
+	merge := openapi.MergeRequest{
+		DuplicateID: session.addRestaurant(lanternPub.name, lanternPub.position),
+		SurvivorID:  session.addRestaurant("Lantern Pub", lanternPub.position),
+	}
+	session.resolveFirstItem(session.importPlaces(lanternPub), testserver.JSON{"isFavouriteOnly": true})
+	session.server.CreateModerator().Post("/moderation/merge", merge).RequireSuccess()
+
+	assert.Equal(t, openapi.ImportResult{AlreadyPresentCount: 1}, session.confirmJob(session.importPlaces(lanternPub)))
+}

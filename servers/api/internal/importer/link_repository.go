@@ -10,7 +10,7 @@ import (
 	"matjjang.app/api/internal/database"
 )
 
-// linkRepository records which restaurant a saved place is. Every item passed to it has a match.
+// linkRepository records which restaurant an item is. Every item passed to it has a match.
 type linkRepository struct {
 	db *database.DB
 }
@@ -65,7 +65,8 @@ func (repository linkRepository) savePrivateNames(ctx context.Context, userID uu
 func (repository linkRepository) listDeferredRestaurantIDs(ctx context.Context, userID uuid.UUID) (restaurantIDs []uuid.UUID, err error) {
 	err = repository.db.Session(ctx).Raw(`
 		SELECT restaurant_id FROM favourites WHERE user_id = @userID AND restaurant_id IN (
-			SELECT item.match_id FROM import_jobs job JOIN import_items item ON item.job_id = job.id
+			SELECT coalesce(matched.merged_into, matched.id)
+			FROM import_jobs job JOIN import_items item ON item.job_id = job.id JOIN restaurants matched ON matched.id = item.match_id
 			WHERE job.user_id = @userID AND item.state = 'resolved'
 		)`, map[string]any{"userID": userID}).Scan(&restaurantIDs).Error
 	return restaurantIDs, err
