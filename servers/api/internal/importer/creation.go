@@ -16,7 +16,7 @@ import (
 )
 
 const (
-	// creationLockKey serialises restaurant creation, so that two users who confirm one place get one restaurant.
+	// creationLockKey serialises restaurant creation, so that two users who confirm the same item get one restaurant.
 	creationLockKey = "imports:create-restaurants"
 	// latitudeBandDegrees is slightly more than matching.MatchRadiusM.
 	latitudeBandDegrees = 0.0005

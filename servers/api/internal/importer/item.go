@@ -32,13 +32,13 @@ const (
 	MatchStatusUnmatched MatchStatus = "unmatched"
 )
 
-// Item is a saved place with its matching and review state.
+// Item is an entry of a saved list with its matching and review state.
 type Item struct {
 	savedlist.Item
 	JobID  uuid.UUID
 	Index  int
 	Source savedlist.Provider
-	// LinkKey identifies the same saved place in a later import.
+	// LinkKey identifies the same entry in a later import.
 	LinkKey       string
 	MatchID       *uuid.UUID
 	SuggestionIDs []uuid.UUID

@@ -51,8 +51,8 @@ func (service *Service) fetchSharedList(
 	case reference.Provider == savedlist.ProviderNaver:
 		list, err = naver.FetchList(ctx, service.providerClient, reference.ID, reportProgress)
 	default:
-		folder := kakao.Folder{ID: reference.ID, ShareCode: reference.ShareCode}
-		list, err = kakao.FetchList(ctx, service.providerClient, folder, reportProgress)
+		kakaoReference := kakao.ListReference{ID: reference.ID, ShareCode: reference.ShareCode}
+		list, err = kakao.FetchList(ctx, service.providerClient, kakaoReference, reportProgress)
 	}
 	return list, reference.Provider, err
 }

@@ -1,4 +1,4 @@
-// Package kakao reads a shared Kakao Map folder from its unofficial endpoints.
+// Package kakao reads a shared Kakao Map list from its unofficial endpoints.
 package kakao
 
 import (
@@ -14,9 +14,9 @@ import (
 )
 
 const (
-	folderURL           = "https://map.kakao.com/folder/info"
-	favoritesURL        = "https://map.kakao.com/favorite/list"
-	deletedFolderStatus = "D"
+	listInfoURL       = "https://map.kakao.com/folder/info"
+	favoritesURL      = "https://map.kakao.com/favorite/list"
+	deletedListStatus = "D"
 	// maxPageCount is five times the number of full pages in the largest list.
 	maxPageCount = 100
 )
@@ -24,13 +24,13 @@ const (
 // Both endpoints answer 403 without this Referer.
 var requestHeader = http.Header{"Accept": {"application/json"}, "Referer": {"https://map.kakao.com/"}}
 
-// Folder identifies a shared folder. ShareCode may be empty.
-type Folder struct {
+// ListReference identifies a shared list. ShareCode may be empty.
+type ListReference struct {
 	ID        string
 	ShareCode string
 }
 
-type folderInfo struct {
+type listInfo struct {
 	Title         string `json:"title"`
 	FavoriteCount int    `json:"favorite_cnt"`
 	Status        string `json:"status"`
@@ -41,11 +41,11 @@ type page struct {
 	NextID    int64             `json:"next_id"`
 }
 
-// FetchList returns every page of folder, or an error if any page fails.
-func FetchList(ctx context.Context, client *fetch.Client, folder Folder, reportProgress savedlist.ProgressFunc) (savedlist.List, error) {
-	info, err := fetchFolderInfo(ctx, client, folder)
+// FetchList returns every page of the list, or an error if any page fails.
+func FetchList(ctx context.Context, client *fetch.Client, reference ListReference, reportProgress savedlist.ProgressFunc) (savedlist.List, error) {
+	info, err := fetchListInfo(ctx, client, reference)
 	if err != nil {
-		return savedlist.List{}, fmt.Errorf("fetch Kakao folder: %w", err)
+		return savedlist.List{}, fmt.Errorf("fetch Kakao list info: %w", err)
 	}
 
 	var builder savedlist.Builder
@@ -54,10 +54,10 @@ func FetchList(ctx context.Context, client *fetch.Client, folder Folder, reportP
 	// An absent next_id decodes as 0, which is the id of the first request.
 	for isRequested := map[int64]bool{}; !isRequested[nextID]; {
 		if len(isRequested) == maxPageCount {
-			return savedlist.List{}, fmt.Errorf("folder exceeds %d pages: %w", maxPageCount, savedlist.ErrTooManyItems)
+			return savedlist.List{}, fmt.Errorf("list exceeds %d pages: %w", maxPageCount, savedlist.ErrTooManyItems)
 		}
 		isRequested[nextID] = true
-		current, err := fetchPage(ctx, client, folder, nextID)
+		current, err := fetchPage(ctx, client, reference, nextID)
 		if err != nil {
 			return savedlist.List{}, fmt.Errorf("fetch Kakao page %d: %w", len(isRequested), err)
 		}
@@ -74,25 +74,25 @@ func FetchList(ctx context.Context, client *fetch.Client, folder Folder, reportP
 	return builder.BuildList(info.Title), nil
 }
 
-func fetchFolderInfo(ctx context.Context, client *fetch.Client, folder Folder) (folderInfo, error) {
+func fetchListInfo(ctx context.Context, client *fetch.Client, reference ListReference) (listInfo, error) {
 	var decoded struct {
-		Folders []folderInfo `json:"folders"`
+		Lists []listInfo `json:"folders"`
 	}
 	// This endpoint spells the parameter folderId; the other spells it folderid.
-	switch err := fetchJSON(ctx, client, folderURL, folder.buildQuery("folderId"), &decoded); {
+	switch err := fetchJSON(ctx, client, listInfoURL, reference.buildQuery("folderId"), &decoded); {
 	case err != nil:
-		return folderInfo{}, err
-	case len(decoded.Folders) == 0, decoded.Folders[0].Status == deletedFolderStatus:
-		return folderInfo{}, savedlist.ErrPrivateList
-	case decoded.Folders[0].FavoriteCount > savedlist.MaxItemCount:
-		return folderInfo{}, fmt.Errorf("favorite_cnt exceeds %d: %w", savedlist.MaxItemCount, savedlist.ErrTooManyItems)
+		return listInfo{}, err
+	case len(decoded.Lists) == 0, decoded.Lists[0].Status == deletedListStatus:
+		return listInfo{}, savedlist.ErrPrivateList
+	case decoded.Lists[0].FavoriteCount > savedlist.MaxItemCount:
+		return listInfo{}, fmt.Errorf("favorite_cnt exceeds %d: %w", savedlist.MaxItemCount, savedlist.ErrTooManyItems)
 	default:
-		return decoded.Folders[0], nil
+		return decoded.Lists[0], nil
 	}
 }
 
-func fetchPage(ctx context.Context, client *fetch.Client, folder Folder, nextID int64) (page, error) {
-	query := folder.buildQuery("folderid")
+func fetchPage(ctx context.Context, client *fetch.Client, reference ListReference, nextID int64) (page, error) {
+	query := reference.buildQuery("folderid")
 	if nextID != 0 {
 		query.Set("next_id", strconv.FormatInt(nextID, 10))
 	}
@@ -109,10 +109,10 @@ func fetchJSON(ctx context.Context, client *fetch.Client, endpoint string, query
 	return response.DecodeJSON(target)
 }
 
-func (folder Folder) buildQuery(idParameter string) url.Values {
-	query := url.Values{idParameter: {folder.ID}}
-	if folder.ShareCode != "" {
-		query.Set("share_code", folder.ShareCode)
+func (reference ListReference) buildQuery(idParameter string) url.Values {
+	query := url.Values{idParameter: {reference.ID}}
+	if reference.ShareCode != "" {
+		query.Set("share_code", reference.ShareCode)
 	}
 	return query
 }

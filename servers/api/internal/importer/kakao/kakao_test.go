@@ -16,7 +16,7 @@ import (
 	"matjjang.app/api/test/faketransport"
 )
 
-var sampleFolder = Folder{ID: "12345678", ShareCode: "Ab-1"}
+var sampleReference = ListReference{ID: "12345678", ShareCode: "Ab-1"}
 
 func readSample(t testing.TB, fileName string) faketransport.Response {
 	t.Helper()
@@ -34,7 +34,7 @@ func newSampleTransport(t *testing.T) *faketransport.FakeTransport {
 func fetchList(t *testing.T, transport *faketransport.FakeTransport) (list savedlist.List, err error) {
 	t.Helper()
 	synctest.Test(t, func(t *testing.T) {
-		list, err = FetchList(t.Context(), fetch.NewClient(transport.Client()), sampleFolder, func(int, int) {})
+		list, err = FetchList(t.Context(), fetch.NewClient(transport.Client()), sampleReference, func(int, int) {})
 	})
 	return list, err
 }
@@ -50,7 +50,7 @@ func TestFetchList_ReadsEveryPage(t *testing.T) {
 	}}, actual)
 }
 
-func TestFetchList_SendsFolderShareCodeAndNextID(t *testing.T) {
+func TestFetchList_SendsListIDShareCodeAndNextID(t *testing.T) {
 	transport := newSampleTransport(t)
 
 	_, err := fetchList(t, transport)
@@ -90,7 +90,7 @@ func TestFetchList_FailsWithCause(t *testing.T) {
 		expected  error
 	}{
 		"no folders":         {[]faketransport.Response{{Body: `{"status": {"code": "SUCCESS"}}`}}, savedlist.ErrPrivateList},
-		"deleted folder":     {[]faketransport.Response{{Body: `{"folders": [{"status": "D"}]}`}}, savedlist.ErrPrivateList},
+		"deleted list":       {[]faketransport.Response{{Body: `{"folders": [{"status": "D"}]}`}}, savedlist.ErrPrivateList},
 		"too many items":     {[]faketransport.Response{{Body: `{"folders": [{"favorite_cnt": 10001}]}`}}, savedlist.ErrTooManyItems},
 		"refusal":            {[]faketransport.Response{{StatusCode: http.StatusForbidden}}, savedlist.ErrProviderRefused},
 		"page without items": {[]faketransport.Response{info, firstPage, {Body: `{"error": 1}`}}, savedlist.ErrProviderRefused},

@@ -21,7 +21,7 @@ const (
 var requestHeader = http.Header{"Accept": {"application/json"}, "Accept-Language": {"ko-KR"}}
 
 type page struct {
-	Folder *struct {
+	ListInfo *struct {
 		Name          string `json:"name"`
 		BookmarkCount int    `json:"bookmarkCount"`
 	} `json:"folder"`
@@ -45,9 +45,9 @@ func FetchList(ctx context.Context, client *fetch.Client, shareID string, report
 			}
 		}
 		offset += len(current.Bookmarks)
-		reportProgress(offset, max(offset, current.Folder.BookmarkCount))
-		if len(current.Bookmarks) == 0 || offset >= current.Folder.BookmarkCount {
-			return builder.BuildList(current.Folder.Name), nil
+		reportProgress(offset, max(offset, current.ListInfo.BookmarkCount))
+		if len(current.Bookmarks) == 0 || offset >= current.ListInfo.BookmarkCount {
+			return builder.BuildList(current.ListInfo.Name), nil
 		}
 	}
 }
@@ -66,9 +66,9 @@ func fetchPage(ctx context.Context, client *fetch.Client, shareID string, offset
 		return page{}, err
 	case decoded.IsRemoved:
 		return page{}, savedlist.ErrPrivateList
-	case decoded.Folder == nil, decoded.Bookmarks == nil && decoded.Folder.BookmarkCount > 0:
+	case decoded.ListInfo == nil, decoded.Bookmarks == nil && decoded.ListInfo.BookmarkCount > 0:
 		return page{}, fmt.Errorf("response lacks folder or bookmarkList: %w", savedlist.ErrProviderRefused)
-	case decoded.Folder.BookmarkCount > savedlist.MaxItemCount:
+	case decoded.ListInfo.BookmarkCount > savedlist.MaxItemCount:
 		return page{}, fmt.Errorf("bookmarkCount exceeds %d: %w", savedlist.MaxItemCount, savedlist.ErrTooManyItems)
 	default:
 		return decoded, nil
