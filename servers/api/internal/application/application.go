@@ -109,7 +109,7 @@ func newServices(dependencies Dependencies) httpapi.Services {
 	})
 	services.Imports = importer.NewService(importer.Dependencies{
 		DB: db, Clock: serverClock, Logger: logger, HTTPClient: dependencies.ImportHTTPClient, Catalog: restaurantCatalog,
-		Restaurants: services.Restaurants, Ranking: services.Ranking,
+		Dishes: services.Dishes, Restaurants: services.Restaurants, Ranking: services.Ranking,
 	})
 	services.Moderation = moderation.NewService(moderation.Dependencies{
 		DB: db, Clock: serverClock, Catalog: restaurantCatalog, Dishes: services.Dishes, Restaurants: services.Restaurants, Ranking: services.Ranking,

@@ -37,6 +37,19 @@ func (table Table) Find(dishID string) (Dish, bool) {
 	return dish, ok
 }
 
+// InferCategory returns the category of the dishes that name implies, or "" unless they have exactly one.
+func (table Table) InferCategory(name string) catalog.Category {
+	var category catalog.Category
+	for _, dishID := range table.matcher.InferDishIDs(name, catalog.CategoryOther) {
+		dishCategory := table.byID[dishID].Category
+		if category != "" && category != dishCategory {
+			return ""
+		}
+		category = dishCategory
+	}
+	return category
+}
+
 func (dish Dish) listSpellings() []string {
 	return append([]string{dish.Name.Ko, dish.Name.En}, dish.Aliases...)
 }

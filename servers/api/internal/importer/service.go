@@ -15,6 +15,7 @@ import (
 	"matjjang.app/api/internal/catalog"
 	"matjjang.app/api/internal/clock"
 	"matjjang.app/api/internal/database"
+	"matjjang.app/api/internal/dish"
 	"matjjang.app/api/internal/importer/fetch"
 	"matjjang.app/api/internal/importer/savedlist"
 	"matjjang.app/api/internal/ranking"
@@ -36,6 +37,7 @@ type Dependencies struct {
 	Logger      *slog.Logger
 	HTTPClient  *http.Client
 	Catalog     *catalog.Repository
+	Dishes      *dish.Service
 	Restaurants *restaurant.Service
 	Ranking     *ranking.Service
 }

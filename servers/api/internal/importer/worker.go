@@ -120,8 +120,15 @@ func (service *Service) parseAndMatch(ctx context.Context, job Job) error {
 	if err := service.matchItemsConcurrently(ctx, searchScope{userID: job.UserID}, items, reportProgress); err != nil {
 		return err
 	}
+	dishes, err := service.Dishes.GetTable(ctx)
+	if err != nil {
+		return err
+	}
 	for _, item := range items {
 		item.IsSelected = item.isSelectedByDefault()
+		if item.Category == "" {
+			item.Category = dishes.InferCategory(item.Name)
+		}
 	}
 	return service.finishJob(ctx, job, items)
 }
