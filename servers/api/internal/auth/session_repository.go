@@ -30,7 +30,7 @@ func (repository sessionRepository) getCaller(ctx context.Context, sessionID uui
 	var caller Caller
 	result := repository.db.Session(ctx).Raw(`
 		SELECT sessions.user_id, users.role FROM sessions JOIN users ON users.id = sessions.user_id
-		WHERE sessions.id = ? AND users.deleted_at IS NULL AND users.suspended_at IS NULL`, sessionID).Scan(&caller)
+		WHERE sessions.id = ? AND users.deleted_at IS NULL AND users.suspended_at IS NULL`, sessionID).Find(&caller)
 	if result.Error != nil {
 		return Caller{}, fmt.Errorf("get session: %w", result.Error)
 	}

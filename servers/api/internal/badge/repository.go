@@ -57,7 +57,7 @@ func (repository repository) listMutationBadges(ctx context.Context, userID, mut
 		FROM badges
 		LEFT JOIN neighbourhoods neighbourhood ON type = 'neighbourhood_master' AND neighbourhood.id = scope
 		WHERE user_id = ? AND mutation_id = ?
-		ORDER BY scope`, userID, mutationID).Scan(&rows).Error
+		ORDER BY scope`, userID, mutationID).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list badges of mutation %s: %w", mutationID, err)
 	}
@@ -71,7 +71,7 @@ func (repository repository) listBadges(ctx context.Context, userID uuid.UUID) (
 		FROM (`+progressQuery+`) progress
 		FULL JOIN (SELECT type, scope, earned_at FROM badges WHERE user_id = @userID) earned USING (type, scope)
 		LEFT JOIN neighbourhoods neighbourhood ON type = 'neighbourhood_master' AND neighbourhood.id = scope
-		ORDER BY scope`, map[string]any{"userID": userID}).Scan(&rows).Error
+		ORDER BY scope`, map[string]any{"userID": userID}).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list badges of user %s: %w", userID, err)
 	}

@@ -35,7 +35,7 @@ func (repository *Repository) ResolveID(ctx context.Context, viewerID, restauran
 		JOIN restaurants survivor ON survivor.id = coalesce(requested.merged_into, requested.id)
 		WHERE requested.id = ? AND (survivor.is_public OR EXISTS (
 			SELECT FROM private_restaurant_names WHERE restaurant_id = survivor.id AND user_id = ?
-		))`, restaurantID, viewerID).Scan(&resolvedIDs).Error
+		))`, restaurantID, viewerID).Find(&resolvedIDs).Error
 	if err != nil {
 		return uuid.Nil, fmt.Errorf("resolve restaurant %s: %w", restaurantID, err)
 	}
@@ -86,7 +86,7 @@ func (repository *Repository) loadSummaries(ctx context.Context, viewerID uuid.U
 	}
 	var rows []Summary
 	arguments := map[string]any{"viewerID": viewerID, "restaurantIDs": pq.Array(restaurantIDs), "shouldRank": shouldRank}
-	if err := repository.db.Session(ctx).Raw(summariesQuery, arguments).Scan(&rows).Error; err != nil {
+	if err := repository.db.Session(ctx).Raw(summariesQuery, arguments).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("load %d restaurant summaries: %w", len(restaurantIDs), err)
 	}
 	for _, row := range rows {

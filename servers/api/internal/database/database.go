@@ -74,6 +74,7 @@ func registerTextCodecs(_ context.Context, connection *pgx.Conn) error {
 }
 
 // Session returns a GORM handle on the transaction that ctx carries, or else on the pool.
+// Frequent queries end in Find, because Scan formats the statement for the logger on every call.
 func (db *DB) Session(ctx context.Context) *gorm.DB {
 	if transaction, ok := ctx.Value(transactionKey{}).(*gorm.DB); ok {
 		return transaction.WithContext(ctx)

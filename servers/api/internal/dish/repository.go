@@ -29,7 +29,7 @@ func (repository repository) loadTable(ctx context.Context) (Table, error) {
 		Summary catalog.DishSummary `gorm:"embedded"`
 		Aliases pq.StringArray      `gorm:"type:text[]"`
 	}
-	if err := repository.db.Session(ctx).Table("dishes").Order("id").Scan(&rows).Error; err != nil {
+	if err := repository.db.Session(ctx).Table("dishes").Order("id").Find(&rows).Error; err != nil {
 		return Table{}, fmt.Errorf("load dishes: %w", err)
 	}
 	dishes := make([]Dish, len(rows))
@@ -45,7 +45,7 @@ func (repository repository) listTags(ctx context.Context, restaurantID uuid.UUI
 		SELECT dish.id, dish.name_en, dish.name_ko, dish.category, tag.count
 		FROM dish_tags tag JOIN dishes dish ON dish.id = tag.dish_id
 		WHERE tag.restaurant_id = ?
-		ORDER BY tag.count DESC, dish.id`, restaurantID).Scan(&tags).Error
+		ORDER BY tag.count DESC, dish.id`, restaurantID).Find(&tags).Error
 	if err != nil {
 		return nil, fmt.Errorf("list tags of restaurant %s: %w", restaurantID, err)
 	}
@@ -82,7 +82,7 @@ func (repository repository) lockRestaurants(ctx context.Context, restaurantIDs 
 	var rows []restaurantRow
 	err := repository.db.Session(ctx).Raw(`
 		SELECT id, name, category FROM restaurants WHERE id = ANY(?) AND merged_into IS NULL
-		ORDER BY id FOR NO KEY UPDATE`, pq.Array(restaurantIDs)).Scan(&rows).Error
+		ORDER BY id FOR NO KEY UPDATE`, pq.Array(restaurantIDs)).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("lock %d restaurants: %w", len(restaurantIDs), err)
 	}

@@ -70,7 +70,7 @@ func (repository repository) lockVisible(ctx context.Context, viewerID, postID u
 	err := repository.db.Session(ctx).Raw(`
 		SELECT user_id, visit_id FROM posts
 		WHERE id = ? AND status = 'visible' AND id IN (SELECT id FROM visible_posts(?))
-		FOR NO KEY UPDATE`, postID, viewerID).Scan(&rows).Error
+		FOR NO KEY UPDATE`, postID, viewerID).Find(&rows).Error
 	if err != nil {
 		return postOwnership{}, fmt.Errorf("lock post %s: %w", postID, err)
 	}
@@ -130,7 +130,7 @@ const feedQuery = `
 func (repository repository) listFeed(ctx context.Context, viewerID uuid.UUID, cursor pagination.Cursor, limit int) ([]Post, error) {
 	var posts []Post
 	arguments := map[string]any{"viewerID": viewerID, "cursorTime": cursor.CreatedAt, "cursorID": cursor.ID, "limit": limit}
-	if err := repository.db.Session(ctx).Raw(feedQuery, arguments).Scan(&posts).Error; err != nil {
+	if err := repository.db.Session(ctx).Raw(feedQuery, arguments).Find(&posts).Error; err != nil {
 		return nil, fmt.Errorf("list feed of user %s: %w", viewerID, err)
 	}
 	return posts, nil
@@ -148,7 +148,7 @@ func (repository repository) listByRestaurant(ctx context.Context, viewerID, res
 	arguments := map[string]any{
 		"viewerID": viewerID, "restaurantID": restaurantID, "cursorTime": cursor.CreatedAt, "cursorID": cursor.ID, "limit": limit,
 	}
-	if err := repository.db.Session(ctx).Raw(restaurantPostsQuery, arguments).Scan(&posts).Error; err != nil {
+	if err := repository.db.Session(ctx).Raw(restaurantPostsQuery, arguments).Find(&posts).Error; err != nil {
 		return nil, fmt.Errorf("list posts of restaurant %s: %w", restaurantID, err)
 	}
 	return posts, nil
@@ -157,7 +157,7 @@ func (repository repository) listByRestaurant(ctx context.Context, viewerID, res
 func (repository repository) countByRestaurant(ctx context.Context, viewerID, restaurantID uuid.UUID) (int, error) {
 	var postCount int
 	err := repository.db.Session(ctx).
-		Raw("SELECT count(*) FROM visible_posts(?) WHERE restaurant_id = ?", viewerID, restaurantID).Scan(&postCount).Error
+		Raw("SELECT count(*) FROM visible_posts(?) WHERE restaurant_id = ?", viewerID, restaurantID).Find(&postCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("count posts of restaurant %s: %w", restaurantID, err)
 	}

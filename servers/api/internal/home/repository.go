@@ -30,7 +30,7 @@ func (repository repository) listRules(ctx context.Context) ([]recommendation.Ru
 	err := repository.db.Session(ctx).Raw(`
 		SELECT dish_id, coalesce(weather_condition, '') AS weather_condition, to_json(time_bands) AS time_bands,
 			applies_overnight, to_json(months) AS months, to_json(excluded_conditions) AS excluded_conditions
-		FROM dish_rules`).Scan(&rows).Error
+		FROM dish_rules`).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list dish rules: %w", err)
 	}
@@ -55,7 +55,7 @@ func (repository repository) listNeighbourhoodDishes(ctx context.Context, neighb
 			GROUP BY dish_id ORDER BY total_count DESC, dish_id LIMIT 5
 		) best
 		JOIN dishes dish ON dish.id = best.dish_id
-		ORDER BY total_count DESC, dish.id`, neighbourhoodID).Scan(&dishes).Error
+		ORDER BY total_count DESC, dish.id`, neighbourhoodID).Find(&dishes).Error
 	if err != nil {
 		return nil, fmt.Errorf("list dishes of neighbourhood %q: %w", neighbourhoodID, err)
 	}
@@ -85,7 +85,7 @@ func (repository repository) listOwnRestaurants(ctx context.Context, viewerID uu
 		Position  *int
 	}
 	arguments := map[string]any{"viewerID": viewerID, "lat": area.center.Lat, "lng": area.center.Lng, "radiusM": area.radiusM}
-	if err := repository.db.Session(ctx).Raw(ownRestaurantsQuery, arguments).Scan(&rows).Error; err != nil {
+	if err := repository.db.Session(ctx).Raw(ownRestaurantsQuery, arguments).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list restaurants of user %s in range: %w", viewerID, err)
 	}
 	own := make([]ownRestaurant, len(rows))

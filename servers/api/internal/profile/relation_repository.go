@@ -14,7 +14,7 @@ import (
 func (repository repository) requireVisible(ctx context.Context, viewerID, userID uuid.UUID) error {
 	var isVisible bool
 	err := repository.db.Session(ctx).
-		Raw("SELECT EXISTS (SELECT FROM visible_users(?) WHERE id = ?)", viewerID, userID).Scan(&isVisible).Error
+		Raw("SELECT EXISTS (SELECT FROM visible_users(?) WHERE id = ?)", viewerID, userID).Find(&isVisible).Error
 	if err != nil {
 		return fmt.Errorf("check visibility of user %s: %w", userID, err)
 	}
@@ -36,7 +36,7 @@ func (repository repository) listFollows(ctx context.Context, viewerID, userID u
 	err := repository.db.Session(ctx).Raw(selectUserColumns+`, follow.created_at AS followed_at
 		FROM (`+follows+`) follow JOIN visible_users(@viewerID) subject ON subject.id = follow.id
 		WHERE (follow.created_at, follow.id) < (@cursorTime, @cursorID)
-		ORDER BY follow.created_at DESC, follow.id DESC LIMIT @limit`, arguments).Scan(&users).Error
+		ORDER BY follow.created_at DESC, follow.id DESC LIMIT @limit`, arguments).Find(&users).Error
 	if err != nil {
 		return nil, fmt.Errorf("list %s of user %s: %w", relation, userID, err)
 	}
@@ -61,7 +61,7 @@ const suggestionsQuery = selectUserColumns + `
 
 func (repository repository) listSuggestions(ctx context.Context, viewerID uuid.UUID, limit int) ([]ListedUser, error) {
 	var users []ListedUser
-	err := repository.db.Session(ctx).Raw(suggestionsQuery, map[string]any{"viewerID": viewerID, "limit": limit}).Scan(&users).Error
+	err := repository.db.Session(ctx).Raw(suggestionsQuery, map[string]any{"viewerID": viewerID, "limit": limit}).Find(&users).Error
 	if err != nil {
 		return nil, fmt.Errorf("list follow suggestions of user %s: %w", viewerID, err)
 	}
@@ -108,7 +108,7 @@ func (repository repository) listBlockedUsers(ctx context.Context, blockerID uui
 	var users []user.Summary
 	err := repository.db.Session(ctx).Raw(`
 		SELECT id, nickname, avatar_url FROM blocks JOIN visible_users(?) blocked ON blocked.id = blocked_id
-		WHERE blocker_id = ? ORDER BY blocks.created_at DESC, id`, uuid.Nil, blockerID).Scan(&users).Error
+		WHERE blocker_id = ? ORDER BY blocks.created_at DESC, id`, uuid.Nil, blockerID).Find(&users).Error
 	if err != nil {
 		return nil, fmt.Errorf("list users blocked by user %s: %w", blockerID, err)
 	}

@@ -28,7 +28,7 @@ func (repository repository) getHeader(ctx context.Context, viewerID, userID uui
 			(SELECT count(*) FROM follows WHERE follower_id = subject.id
 				AND NOT EXISTS (SELECT FROM hidden_users(@viewerID) WHERE hidden_id = followee_id)) AS following_count
 		FROM visible_users(@viewerID) subject
-		WHERE subject.id = @userID`, map[string]any{"viewerID": viewerID, "userID": userID}).Scan(&headers).Error
+		WHERE subject.id = @userID`, map[string]any{"viewerID": viewerID, "userID": userID}).Find(&headers).Error
 	if err != nil {
 		return Header{}, fmt.Errorf("get profile of user %s: %w", userID, err)
 	}
@@ -43,7 +43,7 @@ func (repository repository) listTopRestaurants(ctx context.Context, userID uuid
 	var restaurants []RankedRestaurant
 	err := repository.db.Session(ctx).Raw(
 		"SELECT restaurant_id, top_position AS position FROM visits WHERE user_id = ? AND top_position IS NOT NULL ORDER BY top_position", userID,
-	).Scan(&restaurants).Error
+	).Find(&restaurants).Error
 	if err != nil {
 		return nil, fmt.Errorf("list top restaurants of user %s: %w", userID, err)
 	}
@@ -56,7 +56,7 @@ func (repository repository) listSharedRestaurants(ctx context.Context, viewerID
 		SELECT own.restaurant_id, own.position AS viewer_position, other.position AS user_position
 		FROM visits own JOIN visits other ON other.restaurant_id = own.restaurant_id
 		WHERE own.user_id = ? AND own.status = 'ranked' AND other.user_id = ? AND other.status = 'ranked'
-		ORDER BY own.position`, viewerID, userID).Scan(&shared).Error
+		ORDER BY own.position`, viewerID, userID).Find(&shared).Error
 	if err != nil {
 		return nil, fmt.Errorf("list restaurants shared with user %s: %w", userID, err)
 	}

@@ -29,7 +29,7 @@ func (repository repository) lockActiveUser(ctx context.Context, userID uuid.UUI
 func (repository repository) listRankedVisitIDs(ctx context.Context, userID uuid.UUID) ([]uuid.UUID, error) {
 	var visitIDs []uuid.UUID
 	err := repository.db.Session(ctx).
-		Raw("SELECT id FROM visits WHERE user_id = ? AND status = 'ranked' ORDER BY position", userID).Scan(&visitIDs).Error
+		Raw("SELECT id FROM visits WHERE user_id = ? AND status = 'ranked' ORDER BY position", userID).Find(&visitIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list ranked visits of user %s: %w", userID, err)
 	}
@@ -73,7 +73,7 @@ func (repository repository) renumberRankings(ctx context.Context, userIDs []uui
 
 func (repository repository) findAppliedPosition(ctx context.Context, userID, mutationID uuid.UUID) (position int, isApplied bool, err error) {
 	result := repository.db.Session(ctx).
-		Raw("SELECT position FROM position_updates WHERE user_id = ? AND mutation_id = ?", userID, mutationID).Scan(&position)
+		Raw("SELECT position FROM position_updates WHERE user_id = ? AND mutation_id = ?", userID, mutationID).Find(&position)
 	if result.Error != nil {
 		return 0, false, fmt.Errorf("find position update %s: %w", mutationID, result.Error)
 	}

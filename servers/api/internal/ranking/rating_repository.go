@@ -41,7 +41,7 @@ func (repository repository) hasCountedComparisonAfter(ctx context.Context, user
 				AND least(winner_id, loser_id) = least(CAST(@winnerID AS uuid), CAST(@loserID AS uuid))
 				AND greatest(winner_id, loser_id) = greatest(CAST(@winnerID AS uuid), CAST(@loserID AS uuid))
 		)`, map[string]any{"userID": userID, "winnerID": comparison.WinnerID, "loserID": comparison.LoserID, "startTime": startTime},
-	).Scan(&hasComparison).Error
+	).Find(&hasComparison).Error
 	if err != nil {
 		return false, fmt.Errorf("look up earlier comparisons of the pair in %s: %w", comparison.ID, err)
 	}
@@ -56,7 +56,7 @@ func (repository repository) lockRatings(ctx context.Context, restaurantIDs ...u
 	}
 	err := repository.db.Session(ctx).Raw(
 		"SELECT id, elo, comparison_count FROM restaurants WHERE id = ANY(?) ORDER BY id FOR NO KEY UPDATE", pq.Array(restaurantIDs),
-	).Scan(&rows).Error
+	).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("lock %d restaurants: %w", len(restaurantIDs), err)
 	}

@@ -67,7 +67,7 @@ const visitDetailsQuery = `
 func (repository repository) listVisitDetails(ctx context.Context, userID uuid.UUID) ([]visitDetailRow, error) {
 	var rows []visitDetailRow
 	query := visitDetailsQuery + "AND status <> 'removed' ORDER BY position NULLS LAST, created_at DESC, id"
-	if err := repository.db.Session(ctx).Raw(query, map[string]any{"userID": userID}).Scan(&rows).Error; err != nil {
+	if err := repository.db.Session(ctx).Raw(query, map[string]any{"userID": userID}).Find(&rows).Error; err != nil {
 		return nil, fmt.Errorf("list visits of user %s: %w", userID, err)
 	}
 	return rows, nil
@@ -76,7 +76,7 @@ func (repository repository) listVisitDetails(ctx context.Context, userID uuid.U
 func (repository repository) getVisitDetail(ctx context.Context, userID, visitID uuid.UUID) (visitDetailRow, error) {
 	var row visitDetailRow
 	arguments := map[string]any{"userID": userID, "visitID": visitID}
-	if err := repository.db.Session(ctx).Raw(visitDetailsQuery+"AND id = @visitID", arguments).Scan(&row).Error; err != nil {
+	if err := repository.db.Session(ctx).Raw(visitDetailsQuery+"AND id = @visitID", arguments).Find(&row).Error; err != nil {
 		return visitDetailRow{}, fmt.Errorf("get visit %s: %w", visitID, err)
 	}
 	return row, nil
@@ -85,17 +85,28 @@ func (repository repository) getVisitDetail(ctx context.Context, userID, visitID
 func (repository repository) findVisit(ctx context.Context, userID, visitID uuid.UUID) (visit visitRow, isFound bool, err error) {
 	result := repository.db.Session(ctx).Raw(`
 		SELECT id, user_id, restaurant_id, status, position, merged_into FROM visits
-		WHERE id = ? AND user_id = ?`, visitID, userID).Scan(&visit)
+		WHERE id = ? AND user_id = ?`, visitID, userID).Find(&visit)
 	if result.Error != nil {
 		return visitRow{}, false, fmt.Errorf("find visit %s: %w", visitID, result.Error)
 	}
 	return visit, result.RowsAffected > 0, nil
 }
 
+// listMergedVisitIDs returns the user's visits to restaurantID that a merge replaced.
+func (repository repository) listMergedVisitIDs(ctx context.Context, userID, restaurantID uuid.UUID) ([]uuid.UUID, error) {
+	var visitIDs []uuid.UUID
+	err := repository.db.Session(ctx).
+		Raw("SELECT id FROM visits WHERE restaurant_id = ? AND user_id = ? AND merged_into IS NOT NULL", restaurantID, userID).Find(&visitIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list merged visits to restaurant %s: %w", restaurantID, err)
+	}
+	return visitIDs, nil
+}
+
 func (repository repository) hasAnyVisit(ctx context.Context, userID, restaurantID uuid.UUID) (bool, error) {
 	var hasVisit bool
 	err := repository.db.Session(ctx).
-		Raw("SELECT EXISTS (SELECT FROM visits WHERE restaurant_id = ? AND user_id = ?)", restaurantID, userID).Scan(&hasVisit).Error
+		Raw("SELECT EXISTS (SELECT FROM visits WHERE restaurant_id = ? AND user_id = ?)", restaurantID, userID).Find(&hasVisit).Error
 	if err != nil {
 		return false, fmt.Errorf("look up visit to restaurant %s: %w", restaurantID, err)
 	}
@@ -108,7 +119,7 @@ func (repository repository) findOrCreateVisit(ctx context.Context, userID, rest
 	err := repository.db.Session(ctx).Raw(`
 		INSERT INTO visits (user_id, restaurant_id, status, created_at) VALUES (?, ?, 'unranked', ?)
 		ON CONFLICT (user_id, restaurant_id) WHERE status <> 'removed' DO UPDATE SET status = visits.status
-		RETURNING id, user_id, restaurant_id, status, position, merged_into`, userID, restaurantID, now).Scan(&visit).Error
+		RETURNING id, user_id, restaurant_id, status, position, merged_into`, userID, restaurantID, now).Find(&visit).Error
 	if err != nil {
 		return visitRow{}, fmt.Errorf("find or create visit to restaurant %s: %w", restaurantID, err)
 	}
@@ -139,7 +150,7 @@ func (repository repository) insertUnrankedVisits(ctx context.Context, userID uu
 		)
 		SELECT count(*) FROM created`,
 		map[string]any{"userID": userID, "restaurantIDs": pq.Array(restaurantIDs), "memos": pq.Array(memos), "now": now},
-	).Scan(&createdCount).Error
+	).Find(&createdCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("insert %d unranked visits: %w", len(visits), err)
 	}

@@ -30,7 +30,7 @@ func (repository repository) listFavouriteIDs(ctx context.Context, userID uuid.U
 	var restaurantIDs []uuid.UUID
 	err := repository.db.Session(ctx).Raw(`
 		SELECT restaurant_id FROM favourites WHERE user_id = ? ORDER BY created_at DESC, restaurant_id`,
-		userID).Scan(&restaurantIDs).Error
+		userID).Find(&restaurantIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list favourites of user %s: %w", userID, err)
 	}

@@ -23,7 +23,7 @@ func (repository repository) listNeighbourhoodIDs(ctx context.Context, centerAre
 	arguments["limit"] = limit
 	var neighbourhoodIDs []string
 	err := repository.db.Session(ctx).Raw(`
-		SELECT id FROM neighbourhoods WHERE `+isInViewport+` LIMIT @limit`, arguments).Scan(&neighbourhoodIDs).Error
+		SELECT id FROM neighbourhoods WHERE `+isInViewport+` LIMIT @limit`, arguments).Find(&neighbourhoodIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list neighbourhoods in viewport: %w", err)
 	}
@@ -58,7 +58,7 @@ func (repository repository) sampleNeighbourhoodIDs(ctx context.Context, filter 
 				SELECT neighbourhood_id, lat, lng, category FROM restaurants WHERE is_eligible ORDER BY elo DESC LIMIT @scanSize
 			) top_rated
 			WHERE `+matchesFilter+` LIMIT @sampleSize
-		)`, arguments).Scan(&neighbourhoodIDs).Error
+		)`, arguments).Find(&neighbourhoodIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("sample neighbourhoods in viewport: %w", err)
 	}
@@ -85,7 +85,7 @@ func (repository repository) listPins(ctx context.Context, filter MapFilter, nei
 		) best
 		WHERE neighbourhood.id = ANY(@neighbourhoodIDs)
 		ORDER BY best.turn, best.elo DESC, best.id
-		LIMIT @limit`, arguments).Scan(&pins).Error
+		LIMIT @limit`, arguments).Find(&pins).Error
 	if err != nil {
 		return nil, fmt.Errorf("list pins of %d neighbourhoods: %w", len(neighbourhoodIDs), err)
 	}

@@ -41,7 +41,7 @@ func (repository repository) countCreatedByHand(ctx context.Context, userID uuid
 	var createdCount int
 	err := repository.db.Session(ctx).Raw(`
 		SELECT count(*) FROM restaurants WHERE created_by = ? AND created_at > ? AND NOT is_imported`,
-		userID, since).Scan(&createdCount).Error
+		userID, since).Find(&createdCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("count restaurants created by user %s: %w", userID, err)
 	}
@@ -76,7 +76,7 @@ func (repository repository) findPrivateName(ctx context.Context, userID, restau
 	var names []string
 	err := repository.db.Session(ctx).Raw(`
 		SELECT name FROM private_restaurant_names WHERE user_id = ? AND restaurant_id = ?`,
-		userID, restaurantID).Scan(&names).Error
+		userID, restaurantID).Find(&names).Error
 	if err != nil {
 		return nil, fmt.Errorf("find private name of restaurant %s: %w", restaurantID, err)
 	}
@@ -98,7 +98,7 @@ func (repository repository) getStatistics(ctx context.Context, viewerID, restau
 			) END AS category_rank,
 			EXISTS (SELECT FROM favourites WHERE user_id = ? AND restaurant_id = restaurant.id) AS is_favourite
 		FROM restaurants restaurant
-		WHERE id = ?`, viewerID, restaurantID).Scan(&statistics).Error
+		WHERE id = ?`, viewerID, restaurantID).Find(&statistics).Error
 	if err != nil {
 		return Statistics{}, fmt.Errorf("get statistics of restaurant %s: %w", restaurantID, err)
 	}
@@ -119,7 +119,7 @@ func (repository repository) listCandidates(ctx context.Context, viewerID uuid.U
 			SELECT name FROM private_restaurant_names WHERE restaurant_id = restaurants.id AND user_id = @viewerID
 		) END AS name
 		FROM restaurants
-		WHERE lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east AND merged_into IS NULL`, arguments).Scan(&rows).Error
+		WHERE lat BETWEEN @south AND @north AND lng BETWEEN @west AND @east AND merged_into IS NULL`, arguments).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list duplicate candidates: %w", err)
 	}

@@ -51,7 +51,7 @@ func (repository repository) searchNearby(ctx context.Context, terms searchTerms
 		SELECT `+hitColumns+` FROM restaurants
 		WHERE `+isSearchable+` AND `+isMatch+` AND `+catalog.InCircleCondition+`
 		ORDER BY `+hitOrder+`
-		LIMIT @limit`, arguments).Scan(&hits).Error
+		LIMIT @limit`, arguments).Find(&hits).Error
 	if err != nil {
 		return nil, fmt.Errorf("search nearby restaurants: %w", err)
 	}
@@ -70,7 +70,7 @@ func (repository repository) searchRareName(ctx context.Context, terms searchTer
 	err = repository.db.Session(ctx).Raw(`
 		WITH name_matches AS MATERIALIZED (`+selectNameMatches+`)
 		SELECT id, `+isElsewhere+` AS is_elsewhere FROM (SELECT * FROM name_matches LIMIT @maxMatchCount) matches
-		ORDER BY `+hitOrder, arguments).Scan(&matches).Error
+		ORDER BY `+hitOrder, arguments).Find(&matches).Error
 	if err != nil {
 		return nil, false, fmt.Errorf("search restaurants by name: %w", err)
 	}
@@ -107,7 +107,7 @@ func (repository repository) searchElsewhere(ctx context.Context, terms searchTe
 			UNION SELECT * FROM indexed_matches WHERE (SELECT count(*) FROM top_matches) < @limit AND `+isElsewhere+`
 		) matches
 		ORDER BY `+hitOrder+`
-		LIMIT @limit`, arguments).Scan(&hits).Error
+		LIMIT @limit`, arguments).Find(&hits).Error
 	if err != nil {
 		return nil, fmt.Errorf("search restaurants elsewhere: %w", err)
 	}
@@ -119,7 +119,7 @@ func (repository repository) listPrivateNames(ctx context.Context, userID uuid.U
 	err := repository.db.Session(ctx).Raw(`
 		SELECT restaurant_id, private_name.name FROM private_restaurant_names private_name
 		JOIN restaurants ON restaurants.id = restaurant_id
-		WHERE user_id = ? AND merged_into IS NULL`, userID).Scan(&names).Error
+		WHERE user_id = ? AND merged_into IS NULL`, userID).Find(&names).Error
 	if err != nil {
 		return nil, fmt.Errorf("list private names of user %s: %w", userID, err)
 	}

@@ -19,7 +19,7 @@ func (repository repository) lockCounters(ctx context.Context, userID uuid.UUID)
 	err := repository.db.Session(ctx).Raw(`
 		INSERT INTO similarity_counters (user_id) VALUES (?)
 		ON CONFLICT (user_id) DO UPDATE SET user_id = excluded.user_id
-		RETURNING comparison_count, has_minimum_ranking`, userID).Scan(&userCounters).Error
+		RETURNING comparison_count, has_minimum_ranking`, userID).Find(&userCounters).Error
 	if err != nil {
 		return counters{}, fmt.Errorf("lock similarity counters of user %s: %w", userID, err)
 	}
@@ -52,7 +52,7 @@ func (repository repository) claimJobs(ctx context.Context) (userID uuid.UUID, i
 			WHERE user_id = (SELECT user_id FROM similarity_jobs ORDER BY id LIMIT 1 FOR UPDATE SKIP LOCKED)
 			FOR UPDATE SKIP LOCKED
 		)
-		RETURNING user_id`).Scan(&userIDs).Error
+		RETURNING user_id`).Find(&userIDs).Error
 	if err != nil {
 		return uuid.Nil, false, fmt.Errorf("claim similarity jobs: %w", err)
 	}

@@ -63,7 +63,7 @@ func (repository repository) listCandidates(ctx context.Context, userID uuid.UUI
 		JOIN visits other ON other.user_id = shared.other_id AND other.restaurant_id = shared.restaurant_id AND other.status = 'ranked'
 		WHERE NOT EXISTS (SELECT FROM hidden_users(@guestID) WHERE hidden_id = shared.other_id)
 		GROUP BY shared.other_id HAVING count(*) >= @minOverlap`,
-		map[string]any{"userID": userID, "guestID": uuid.Nil, "minOverlap": MinOverlap}).Scan(&candidates).Error
+		map[string]any{"userID": userID, "guestID": uuid.Nil, "minOverlap": MinOverlap}).Find(&candidates).Error
 	if err != nil {
 		return nil, fmt.Errorf("list similarity candidates of user %s: %w", userID, err)
 	}
@@ -85,7 +85,7 @@ func (repository repository) listUsersComputedAfter(ctx context.Context, userIDs
 	var newerUserIDs []uuid.UUID
 	err := repository.db.Session(ctx).Raw(
 		"SELECT DISTINCT user_id FROM similarities WHERE user_id = ANY(?) AND computed_at > ?", pq.Array(userIDs), since,
-	).Scan(&newerUserIDs).Error
+	).Find(&newerUserIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list users with newer matches: %w", err)
 	}

@@ -17,7 +17,7 @@ type repository struct {
 func (repository repository) countRanked(ctx context.Context, userID uuid.UUID) (int, error) {
 	var rankedCount int
 	err := repository.db.Session(ctx).
-		Raw("SELECT count(*) FROM visits WHERE user_id = ? AND status = 'ranked'", userID).Scan(&rankedCount).Error
+		Raw("SELECT count(*) FROM visits WHERE user_id = ? AND status = 'ranked'", userID).Find(&rankedCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("count ranked visits of user %s: %w", userID, err)
 	}
@@ -34,7 +34,7 @@ func (repository repository) listSimilarUsers(ctx context.Context, viewerID uuid
 			EXISTS (SELECT FROM follows WHERE follower_id = @viewerID AND followee_id = other.id) AS is_following
 		FROM similarities JOIN visible_users(@viewerID) other ON other.id = other_id
 		WHERE similarities.user_id = @viewerID
-		ORDER BY rank`, map[string]any{"viewerID": viewerID}).Scan(&similarUsers).Error
+		ORDER BY rank`, map[string]any{"viewerID": viewerID}).Find(&similarUsers).Error
 	if err != nil {
 		return nil, fmt.Errorf("list similar users of user %s: %w", viewerID, err)
 	}
@@ -52,7 +52,7 @@ func (repository repository) listLovedRestaurants(ctx context.Context, viewerID 
 		)
 		GROUP BY loved.restaurant_id
 		ORDER BY twin_count DESC, sum(loved.top_position), loved.restaurant_id
-		LIMIT @limit`, map[string]any{"viewerID": viewerID, "limit": limit}).Scan(&lovedRestaurants).Error
+		LIMIT @limit`, map[string]any{"viewerID": viewerID, "limit": limit}).Find(&lovedRestaurants).Error
 	if err != nil {
 		return nil, fmt.Errorf("list loved restaurants of user %s: %w", viewerID, err)
 	}
@@ -63,7 +63,7 @@ func (repository repository) countLovingTwins(ctx context.Context, viewerID uuid
 	var lovedRestaurants []LovedRestaurant
 	err := repository.db.Session(ctx).Raw(`
 		SELECT restaurant_id, count(*) AS twin_count FROM loved_visits(?) WHERE restaurant_id = ANY(?) GROUP BY restaurant_id`,
-		viewerID, pq.Array(restaurantIDs)).Scan(&lovedRestaurants).Error
+		viewerID, pq.Array(restaurantIDs)).Find(&lovedRestaurants).Error
 	if err != nil {
 		return nil, fmt.Errorf("count loving similar users of user %s: %w", viewerID, err)
 	}
@@ -82,7 +82,7 @@ func (repository repository) listTwinRankings(ctx context.Context, viewerID, res
 		) visit
 		JOIN visible_users(@viewerID) other ON other.id = other_id
 		WHERE similarities.user_id = @viewerID
-		ORDER BY rank`, map[string]any{"viewerID": viewerID, "restaurantID": restaurantID}).Scan(&rankings).Error
+		ORDER BY rank`, map[string]any{"viewerID": viewerID, "restaurantID": restaurantID}).Find(&rankings).Error
 	if err != nil {
 		return nil, fmt.Errorf("list similar users who ranked restaurant %s: %w", restaurantID, err)
 	}
