@@ -90,8 +90,9 @@ export function RecommendationCard({
 }
 
 const styles = StyleSheet.create({
-  card: { width: CARD_WIDTH },
-  wideCard: { width: 248 },
+  // One or two cards grow to fill the strip.
+  card: { flexGrow: 1, width: CARD_WIDTH },
+  wideCard: { flexGrow: 1, width: 248 },
   content: {
     flexGrow: 1,
     padding: spacing.md,
@@ -105,9 +106,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    // The link's own height provides the gap that the content's padding would add.
+    // The link's own padding replaces the content's.
     marginTop: -spacing.lg,
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
   },
   menuButton: { position: 'absolute', top: 0, left: 0 },
 });

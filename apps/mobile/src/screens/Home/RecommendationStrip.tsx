@@ -84,5 +84,5 @@ export function RecommendationStrip({
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useLocation } from '../../contexts/LocationContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { MapRegion } from '../../platform/types';
 import { MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme/layout';
@@ -75,9 +76,10 @@ interface StatusBubbleProps {
 function StatusBubble({ message, action }: StatusBubbleProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View aria-live="polite" style={styles.bubble}>
+    <View aria-live="polite" style={[styles.bubble, !isLargeText && styles.row]}>
       {!action && <ActivityIndicator aria-hidden size="small" color={colors.primary} />}
       <Text style={styles.message}>{message}</Text>
       {action && <Button variant="text" size="small" {...action} />}
@@ -91,7 +93,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       minHeight: MIN_TOUCH_SIZE,
       maxWidth: '92%',
       alignSelf: 'center',
-      flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       columnGap: spacing.md,
@@ -102,6 +103,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.card,
       boxShadow: shadows.floating,
     },
+    row: { flexDirection: 'row' },
     message: { flexShrink: 1, paddingVertical: spacing.sm },
   }),
 );

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDirections } from '../../hooks/useDirections';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useProximityLabel } from '../../hooks/useProximityLabel';
 import { useStartRegistration } from '../../hooks/useStartRegistration';
 import { useBottomInset } from '../../navigation/useBottomInset';
@@ -32,6 +33,7 @@ interface PinCardProps {
 export function PinCard({ pin, onClose }: PinCardProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useRootNavigation();
   const bottomInset = useBottomInset();
   const openDirections = useDirections();
@@ -63,7 +65,7 @@ export function PinCard({ pin, onClose }: PinCardProps): ReactElement {
             onPress={() => navigation.navigate('RestaurantDetail', { restaurantId: pin.id })}
             style={styles.summary}
           >
-            <RestaurantArtwork category={pin.category} size={64} />
+            {!isLargeText && <RestaurantArtwork category={pin.category} size={64} />}
             <View style={styles.texts}>
               <Text variant="section" numberOfLines={2}>
                 {pin.name}
