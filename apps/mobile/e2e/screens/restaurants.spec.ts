@@ -116,6 +116,6 @@ test('an ineligible restaurant and its report', async ({ page, user, origin, ope
 
   await locateButton(page, 'Choose the other listing').click();
   const picker = page.getByRole('dialog', { name: 'The other listing' });
-  await expect(picker.getByText(`${LONG_RESTAURANT_NAME} 2`)).toBeVisible();
+  await expect(picker.getByText(`${LONG_RESTAURANT_NAME} 2`).first()).toBeVisible();
   await auditScreen(page, 'detail-report-picker');
 });

@@ -44,7 +44,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       marginHorizontal: spacing.gutter,
       paddingHorizontal: spacing.md,
       borderRadius: radii.button,
-      backgroundColor: colors.warningSurface,
+      backgroundColor: colors.surface,
     },
     message: { flex: 1, paddingVertical: spacing.sm },
   }),
