@@ -25,7 +25,7 @@ func TestConfirmImport_AddsOnlySelectedItems(t *testing.T) {
 
 func TestConfirmImport_AddsNothingWhenRepeated(t *testing.T) {
 	session := newImportSession(t)
-	job := session.importPlaces(lanternPub)
+	job := session.importGeoJSON(lanternPub)
 	session.confirmJob(job)
 
 	assert.Equal(t, openapi.ImportResult{}, session.confirmJob(job))
@@ -34,7 +34,7 @@ func TestConfirmImport_AddsNothingWhenRepeated(t *testing.T) {
 
 func TestConfirmImport_AddsItemSelectedAfterFirstConfirmation(t *testing.T) {
 	session := newImportSession(t)
-	job := session.importPlaces(lanternPub)
+	job := session.importGeoJSON(lanternPub)
 	session.decideFirstItem(job, testserver.JSON{"action": "deselect"})
 	session.confirmJob(job)
 	session.decideFirstItem(job, testserver.JSON{"action": "select"})
@@ -56,21 +56,21 @@ func TestConfirmImport_KeepsRankedVisit(t *testing.T) {
 	restaurantID := session.addRestaurant(lanternPub.name, lanternPub.position)
 	session.RankRestaurants(restaurantID)
 
-	assert.Equal(t, openapi.ImportResult{AlreadyPresentCount: 1}, session.confirmJob(session.importPlaces(lanternPub)))
+	assert.Equal(t, openapi.ImportResult{AlreadyPresentCount: 1}, session.confirmJob(session.importGeoJSON(lanternPub)))
 	assert.Equal(t, []uuid.UUID{restaurantID}, session.listVisitedRestaurantIDs("ranked"))
 }
 
-func TestConfirmImport_DoesNotRequeuePlaceMovedToFavourites(t *testing.T) {
+func TestConfirmImport_DoesNotRequeueRestaurantMovedToFavourites(t *testing.T) {
 	session := newImportSession(t)
-	session.resolveFirstItem(session.importPlaces(lanternPub), testserver.JSON{"isFavouriteOnly": true})
+	session.resolveFirstItem(session.importGeoJSON(lanternPub), testserver.JSON{"isFavouriteOnly": true})
 
-	assert.Equal(t, openapi.ImportResult{AlreadyPresentCount: 1}, session.confirmJob(session.importPlaces(lanternPub)))
+	assert.Equal(t, openapi.ImportResult{AlreadyPresentCount: 1}, session.confirmJob(session.importGeoJSON(lanternPub)))
 }
 
-func TestConfirmImport_CreatesOneRestaurantForTwoEntriesOfOnePlace(t *testing.T) {
+func TestConfirmImport_CreatesOneRestaurantForTwoMatchingEntries(t *testing.T) {
 	session := newImportSession(t)
 
-	result := session.confirmJob(session.importPlaces(lanternPub, savedPlace{name: "등불 주점 본점", position: northOfEuljiro(45)}))
+	result := session.confirmJob(session.importGeoJSON(lanternPub, exportEntry{name: "등불 주점 본점", position: northOfEuljiro(45)}))
 
 	assert.Equal(t, openapi.ImportResult{AddedCount: 1, CreatedRestaurantCount: 1, AlreadyPresentCount: 1}, result)
 }
@@ -80,7 +80,7 @@ func TestConfirmImport_CreatesOneRestaurantForConcurrentUsers(t *testing.T) {
 	var confirmations []func()
 	for range 4 {
 		user := session.newOtherUser()
-		job := user.importPlaces(savedPlace{name: lanternPub.name, position: lanternPub.position})
+		job := user.importGeoJSON(exportEntry{name: lanternPub.name, position: lanternPub.position})
 		confirmations = append(confirmations, func() { user.Post(formatImportPath(job.ID)+"/confirm", nil) })
 	}
 
@@ -96,9 +96,9 @@ func TestConfirmImport_CreatesOneRestaurantForConcurrentUsers(t *testing.T) {
 
 func TestConfirmImport_ShowsEachUserOwnNameForSharedHiddenRestaurant(t *testing.T) {
 	session := newImportSession(t)
-	session.confirmJob(session.importPlaces(savedPlace{name: "엄마랑 갔던 곳", position: lanternPub.position, providerID: lanternPub.providerID}))
+	session.confirmJob(session.importGeoJSON(exportEntry{name: "엄마랑 갔던 곳", position: lanternPub.position, providerID: lanternPub.providerID}))
 	other := session.newOtherUser()
-	job := other.importPlaces(lanternPub)
+	job := other.importGeoJSON(lanternPub)
 
 	other.confirmJob(job)
 
@@ -109,7 +109,7 @@ func TestConfirmImport_ShowsEachUserOwnNameForSharedHiddenRestaurant(t *testing.
 
 func TestConfirmImport_HidesCreatedRestaurantUntilRanked(t *testing.T) {
 	session := newImportSession(t)
-	session.confirmJob(session.importPlaces(lanternPub))
+	session.confirmJob(session.importGeoJSON(lanternPub))
 	restaurantID, guest := session.listVisitedRestaurantIDs("unranked")[0], session.server.NewGuest()
 
 	guest.Get("/restaurants/"+restaurantID.String()).AssertError(http.StatusNotFound, openapi.ErrorCodeRestaurantNotFound)
@@ -120,7 +120,7 @@ func TestConfirmImport_HidesCreatedRestaurantUntilRanked(t *testing.T) {
 func TestConfirmImport_CreatesRestaurantOutsideEveryNeighbourhood(t *testing.T) {
 	session := newImportSession(t)
 
-	result := session.confirmJob(session.importPlaces(savedPlace{name: "Kiln Pizza", position: geo.Point{Lat: -33.86, Lng: 151.2}}))
+	result := session.confirmJob(session.importGeoJSON(exportEntry{name: "Kiln Pizza", position: geo.Point{Lat: -33.86, Lng: 151.2}}))
 
 	assert.Equal(t, openapi.ImportResult{AddedCount: 1, CreatedRestaurantCount: 1}, result)
 }
@@ -148,8 +148,8 @@ func TestConfirmImport_DoesNotRequeueFavouriteAfterMerge(t *testing.T) {
 		DuplicateID: session.addRestaurant(lanternPub.name, lanternPub.position),
 		SurvivorID:  session.addRestaurant("Lantern Pub", lanternPub.position),
 	}
-	session.resolveFirstItem(session.importPlaces(lanternPub), testserver.JSON{"isFavouriteOnly": true})
+	session.resolveFirstItem(session.importGeoJSON(lanternPub), testserver.JSON{"isFavouriteOnly": true})
 	session.server.CreateModerator().Post("/moderation/merge", merge).RequireSuccess()
 
-	assert.Equal(t, openapi.ImportResult{AlreadyPresentCount: 1}, session.confirmJob(session.importPlaces(lanternPub)))
+	assert.Equal(t, openapi.ImportResult{AlreadyPresentCount: 1}, session.confirmJob(session.importGeoJSON(lanternPub)))
 }

@@ -19,7 +19,7 @@ func TestConfirmImport_CreatesRestaurantWhenMatchWasPurged(t *testing.T) {
 	session := newImportSession(t)
 	creator := session.newOtherUser()
 	creator.addRestaurant(lanternPub.name, lanternPub.position)
-	job := session.importPlaces(lanternPub)
+	job := session.importGeoJSON(lanternPub)
 	creator.Delete("/me").RequireSuccess()
 	require.NoError(t, session.server.Services.Deletion.PurgeDeletedUsers(t.Context()))
 
@@ -46,7 +46,7 @@ func TestConfirmImport_DoesNotDeadlockWithMergeOfItsMatch(t *testing.T) {
 		SurvivorID:  session.addRestaurant("Lantern Pub", lanternPub.position),
 	}
 	session.CreateVisit(merge.DuplicateID)
-	job := session.importPlaces(lanternPub)
+	job := session.importGeoJSON(lanternPub)
 	var confirmation sync.WaitGroup
 	var confirmErr error
 

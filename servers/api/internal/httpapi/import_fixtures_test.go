@@ -26,8 +26,8 @@ type importSession struct {
 	server *testserver.Server
 }
 
-// savedPlace is an entry of a generated Google export. A providerID of 0 is no id.
-type savedPlace struct {
+// exportEntry is an entry of a generated Google export. A providerID of 0 is no id.
+type exportEntry struct {
 	name       string
 	position   geo.Point
 	providerID int
@@ -110,16 +110,16 @@ func (session importSession) importNames(names string) openapi.ImportJob {
 	return session.processJob(session.createNamesJob(names))
 }
 
-// importPlaces imports a GeoJSON export, which has exact coordinates.
-func (session importSession) importPlaces(places ...savedPlace) openapi.ImportJob {
+// importGeoJSON imports a GeoJSON export, which has exact coordinates.
+func (session importSession) importGeoJSON(entries ...exportEntry) openapi.ImportJob {
 	session.t.Helper()
 	var features []testserver.JSON
-	for _, place := range places {
+	for _, entry := range entries {
 		features = append(features, testserver.JSON{
-			"geometry": testserver.JSON{"coordinates": []float64{place.position.Lng, place.position.Lat}},
+			"geometry": testserver.JSON{"coordinates": []float64{entry.position.Lng, entry.position.Lat}},
 			"properties": testserver.JSON{
-				"google_maps_url": fmt.Sprintf("https://maps.google.com/?cid=%d", place.providerID),
-				"location":        testserver.JSON{"name": place.name},
+				"google_maps_url": fmt.Sprintf("https://maps.google.com/?cid=%d", entry.providerID),
+				"location":        testserver.JSON{"name": entry.name},
 			},
 		})
 	}
@@ -128,12 +128,12 @@ func (session importSession) importPlaces(places ...savedPlace) openapi.ImportJo
 	return session.importFile(content)
 }
 
-// importListRow imports a list CSV, which gives the place's position only as an S2 cell.
-func (session importSession) importListRow(place savedPlace) openapi.ImportJob {
+// importListRow imports a list CSV, which gives the entry's position only as an S2 cell.
+func (session importSession) importListRow(entry exportEntry) openapi.ImportJob {
 	session.t.Helper()
-	cellID := s2.CellIDFromLatLng(s2.LatLngFromDegrees(place.position.Lat, place.position.Lng))
+	cellID := s2.CellIDFromLatLng(s2.LatLngFromDegrees(entry.position.Lat, entry.position.Lng))
 	row := "%s,,https://www.google.com/maps/place/x/data=!4m2!3m1!1s0x%x:0x%x\n"
-	return session.importFile(fmt.Appendf(nil, row, place.name, uint64(cellID), place.providerID))
+	return session.importFile(fmt.Appendf(nil, row, entry.name, uint64(cellID), entry.providerID))
 }
 
 func (session importSession) sendDecisions(job openapi.ImportJob, decisions ...testserver.JSON) *testserver.Response {

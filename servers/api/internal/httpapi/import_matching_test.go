@@ -19,7 +19,7 @@ func TestImportMatching_MatchesWithinFiftyMetresAndQueuesVisit(t *testing.T) {
 	session := newImportSession(t)
 	restaurantID := session.newOtherUser().addRestaurant("보슬비칼국수", northOfEuljiro(45))
 
-	job := session.importPlaces(savedPlace{name: "보슬비 칼국수 본점", position: testserver.Euljiro})
+	job := session.importGeoJSON(exportEntry{name: "보슬비 칼국수 본점", position: testserver.Euljiro})
 
 	assert.Equal(t, &restaurantID, job.Items[0].MatchID)
 	assert.Equal(t, openapi.ImportResult{AddedCount: 1}, session.confirmJob(job))
@@ -33,7 +33,7 @@ func TestImportMatching_SuggestsNearbyAndSimilarRestaurantsOnce(t *testing.T) {
 	containedID := session.addRestaurant("보슬", northOfEuljiro(-30))
 	session.addRestaurant("보슬비칼국수", northOfEuljiro(-260))
 
-	job := session.importPlaces(savedPlace{name: "보슬비칼국수 본점", position: testserver.Euljiro})
+	job := session.importGeoJSON(exportEntry{name: "보슬비칼국수 본점", position: testserver.Euljiro})
 
 	assert.Equal(t, []uuid.UUID{conflictingOutletID, similarID, containedID}, job.Items[0].SuggestionIds)
 	assert.Len(t, job.Restaurants, 3)
@@ -43,7 +43,7 @@ func TestImportMatching_UsesS2CellForFiftyMetreRule(t *testing.T) {
 	session := newImportSession(t)
 	restaurantID := session.addRestaurant("등불주점", northOfEuljiro(40))
 
-	item := session.importListRow(savedPlace{name: "등불주점", position: testserver.Euljiro}).Items[0]
+	item := session.importListRow(exportEntry{name: "등불주점", position: testserver.Euljiro}).Items[0]
 
 	assert.Equal(t, &restaurantID, item.MatchID)
 }
@@ -53,7 +53,7 @@ func TestImportMatching_SuggestsWithinFifteenKilometresOfS2Cell(t *testing.T) {
 	nearID := session.addRestaurant("등불주점", testserver.Euljiro)
 	session.addRestaurant("등불주점", northOfEuljiro(-1000))
 
-	item := session.importListRow(savedPlace{name: "등불주점", position: northOfEuljiro(14_500)}).Items[0]
+	item := session.importListRow(exportEntry{name: "등불주점", position: northOfEuljiro(14_500)}).Items[0]
 
 	assert.Equal(t, []uuid.UUID{nearID}, item.SuggestionIds)
 }
@@ -71,11 +71,11 @@ func TestImportMatching_NeverMatchesOnNameAlone(t *testing.T) {
 func TestImportMatching_MatchesProviderIDWithinFifteenKilometres(t *testing.T) {
 	session := newImportSession(t)
 	restaurantID := session.addRestaurant("등불주점", testserver.Euljiro)
-	session.confirmJob(session.importPlaces(savedPlace{name: "등불주점", position: testserver.Euljiro, providerID: 7}))
+	session.confirmJob(session.importGeoJSON(exportEntry{name: "등불주점", position: testserver.Euljiro, providerID: 7}))
 	other := session.newOtherUser()
 
-	near := other.importListRow(savedPlace{name: "Lantern Pub", position: northOfEuljiro(14_000), providerID: 7}).Items[0]
-	far := other.importListRow(savedPlace{name: "Lantern Pub", position: northOfEuljiro(16_000), providerID: 7}).Items[0]
+	near := other.importListRow(exportEntry{name: "Lantern Pub", position: northOfEuljiro(14_000), providerID: 7}).Items[0]
+	far := other.importListRow(exportEntry{name: "Lantern Pub", position: northOfEuljiro(16_000), providerID: 7}).Items[0]
 
 	assert.Equal(t, &restaurantID, near.MatchID)
 	assert.Nil(t, far.MatchID)
@@ -84,22 +84,22 @@ func TestImportMatching_MatchesProviderIDWithinFifteenKilometres(t *testing.T) {
 func TestImportMatching_RemembersManualLinkForThatUserAlone(t *testing.T) {
 	session := newImportSession(t)
 	restaurantID := session.addRestaurant("등불주점", testserver.Euljiro)
-	place := savedPlace{name: "Lantern Pub", position: northOfEuljiro(500), providerID: 7}
-	job := session.importPlaces(place)
+	entry := exportEntry{name: "Lantern Pub", position: northOfEuljiro(500), providerID: 7}
+	job := session.importGeoJSON(entry)
 	session.decideFirstItem(job, testserver.JSON{"action": "link", "restaurantId": restaurantID})
 	session.confirmJob(job)
 
-	assert.Equal(t, &restaurantID, session.importPlaces(place).Items[0].MatchID)
-	assert.Nil(t, session.newOtherUser().importPlaces(place).Items[0].MatchID)
+	assert.Equal(t, &restaurantID, session.importGeoJSON(entry).Items[0].MatchID)
+	assert.Nil(t, session.newOtherUser().importGeoJSON(entry).Items[0].MatchID)
 }
 
 func TestImportMatching_HidesAnotherUsersUnrankedRestaurant(t *testing.T) {
 	session := newImportSession(t)
-	place := savedPlace{name: "엄마랑 갔던 국수집", position: testserver.Euljiro, providerID: 7}
-	session.confirmJob(session.importPlaces(place))
+	entry := exportEntry{name: "엄마랑 갔던 국수집", position: testserver.Euljiro, providerID: 7}
+	session.confirmJob(session.importGeoJSON(entry))
 	other := session.newOtherUser()
 
-	for _, job := range []openapi.ImportJob{other.importPlaces(place), other.importNames(place.name)} {
+	for _, job := range []openapi.ImportJob{other.importGeoJSON(entry), other.importNames(entry.name)} {
 		assert.Nil(t, job.Items[0].MatchID)
 		assert.Empty(t, job.Items[0].SuggestionIds)
 	}
@@ -108,7 +108,7 @@ func TestImportMatching_HidesAnotherUsersUnrankedRestaurant(t *testing.T) {
 func TestImportMatching_FollowsMergeMadeDuringReview(t *testing.T) {
 	session := newImportSession(t)
 	duplicateID, survivorID := session.addRestaurant("등불주점", testserver.Euljiro), session.addRestaurant("Lantern Pub", testserver.Euljiro)
-	job := session.importPlaces(savedPlace{name: "등불주점", position: testserver.Euljiro})
+	job := session.importGeoJSON(exportEntry{name: "등불주점", position: testserver.Euljiro})
 	session.server.ExecuteSQL("UPDATE restaurants SET merged_into = ? WHERE id = ?", survivorID, duplicateID)
 
 	session.confirmJob(job)

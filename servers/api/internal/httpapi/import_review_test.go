@@ -11,12 +11,12 @@ import (
 	"matjjang.app/api/test/testserver"
 )
 
-var lanternPub = savedPlace{name: "등불주점", position: testserver.Euljiro, providerID: 7}
+var lanternPub = exportEntry{name: "등불주점", position: testserver.Euljiro, providerID: 7}
 
 func TestDecideImportItems_UndoneMatchCreatesSeparateRestaurant(t *testing.T) {
 	session := newImportSession(t)
 	rejectedID := session.addRestaurant(lanternPub.name, northOfEuljiro(20))
-	job := session.importPlaces(lanternPub)
+	job := session.importGeoJSON(lanternPub)
 
 	item := session.decideFirstItem(job, testserver.JSON{"action": "unlink"})
 
@@ -28,7 +28,7 @@ func TestDecideImportItems_UndoneMatchCreatesSeparateRestaurant(t *testing.T) {
 func TestDecideImportItems_RejectedSuggestionLeavesSelectedNewItem(t *testing.T) {
 	session := newImportSession(t)
 	session.addRestaurant(lanternPub.name, northOfEuljiro(80))
-	job := session.importPlaces(lanternPub)
+	job := session.importGeoJSON(lanternPub)
 
 	session.decideFirstItem(job, testserver.JSON{"action": "unlink"})
 
@@ -55,7 +55,7 @@ func TestDecideImportItems_PinMakesItemNew(t *testing.T) {
 
 func TestDecideImportItems_AppliesNothingWhenOneDecisionIsInvalid(t *testing.T) {
 	session := newImportSession(t)
-	job := session.importPlaces(lanternPub)
+	job := session.importGeoJSON(lanternPub)
 	deselect := testserver.JSON{"index": 0, "action": "deselect"}
 
 	session.sendDecisions(job, deselect, testserver.JSON{"index": 1 << 40, "action": "select"}).
@@ -70,7 +70,7 @@ func TestDecideImportItems_AppliesNothingWhenOneDecisionIsInvalid(t *testing.T) 
 
 func TestDecideImportItems_RefusesLinkToHiddenRestaurant(t *testing.T) {
 	session := newImportSession(t)
-	session.confirmJob(session.importPlaces(lanternPub))
+	session.confirmJob(session.importGeoJSON(lanternPub))
 	hiddenID, other := session.listVisitedRestaurantIDs("unranked")[0], session.newOtherUser()
 
 	response := other.sendDecisions(other.importNames("돌담국수"), testserver.JSON{"index": 0, "action": "link", "restaurantId": hiddenID})
@@ -80,7 +80,7 @@ func TestDecideImportItems_RefusesLinkToHiddenRestaurant(t *testing.T) {
 
 func TestDecideImportItems_LeavesItemWithVisitUnchanged(t *testing.T) {
 	session := newImportSession(t)
-	job := session.importPlaces(lanternPub)
+	job := session.importGeoJSON(lanternPub)
 	session.confirmJob(job)
 	expected := session.getJob(job.ID).Items[0]
 
@@ -93,7 +93,7 @@ func TestAcceptImportSuggestions_TakesOnlyExactItemsWithOneSuggestion(t *testing
 	session.addRestaurant("돌담국수", northOfEuljiro(100))
 	session.addRestaurant("돌담국수", northOfEuljiro(-100))
 	session.addRestaurant("가마터피자", testserver.Euljiro)
-	job := session.importPlaces(lanternPub, savedPlace{name: "돌담국수", position: testserver.Euljiro}, savedPlace{name: "가마터피자"})
+	job := session.importGeoJSON(lanternPub, exportEntry{name: "돌담국수", position: testserver.Euljiro}, exportEntry{name: "가마터피자"})
 
 	changes := testserver.Decode[openapi.ImportChanges](session.Post(formatImportPath(job.ID)+"/accept-suggestions", nil))
 

@@ -18,8 +18,8 @@ import (
 )
 
 func (session importSession) addKnownRestaurants() {
-	for _, place := range fakeproviders.KnownRestaurants {
-		session.addRestaurant(place.Name, place.Position)
+	for _, entry := range fakeproviders.KnownRestaurants {
+		session.addRestaurant(entry.Name, entry.Position)
 	}
 }
 
@@ -122,7 +122,7 @@ func TestImport_FailsWithErrorCodeAndNoItems(t *testing.T) {
 func TestImport_ReturnsTextUnchanged(t *testing.T) {
 	name := `<b>O'Neil</b> "&" \ %s @userID ?'); DROP TABLE restaurants; -- 🍜`
 	session := newImportSession(t)
-	job := session.importPlaces(savedPlace{name: name, position: testserver.Euljiro})
+	job := session.importGeoJSON(exportEntry{name: name, position: testserver.Euljiro})
 	session.confirmJob(job)
 
 	actual := session.getJob(job.ID)
@@ -213,7 +213,7 @@ func TestListImports_ListsNewestFirstWithUnresolvedCount(t *testing.T) {
 
 func TestDeleteImport_RemovesPendingItemsAndKeepsVisits(t *testing.T) {
 	session := newImportSession(t)
-	job := session.importPlaces(savedPlace{name: "등불주점", position: testserver.Euljiro}, savedPlace{name: "돌담국수", position: geo.Point{}})
+	job := session.importGeoJSON(exportEntry{name: "등불주점", position: testserver.Euljiro}, exportEntry{name: "돌담국수", position: geo.Point{}})
 	require.Equal(t, 1, session.confirmJob(job).PendingCount)
 
 	session.Delete(formatImportPath(job.ID)).RequireSuccess()
