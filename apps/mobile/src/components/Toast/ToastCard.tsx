@@ -2,7 +2,7 @@ import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { usePlatformServices } from '../../contexts/PlatformServicesContext';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -20,17 +20,24 @@ const STATUS_ICONS = {
   error: { icon: faCircleExclamation, color: 'error' },
 } as const;
 
-export function ToastCard({
-  options,
-  isVisible,
-}: {
+interface ToastCardProps {
   options: ToastOptions;
   isVisible: boolean;
-}): ReactElement {
+  onDismiss: () => void;
+}
+
+/** A press dismisses it, since it covers the screen's header. */
+export function ToastCard({ options, isVisible, onDismiss }: ToastCardProps): ReactElement {
   const styles = useStyles();
 
   return (
-    <View accessible role="alert" aria-hidden={!isVisible} style={styles.card}>
+    <Pressable
+      role="alert"
+      aria-hidden={!isVisible}
+      tabIndex={-1}
+      onPress={onDismiss}
+      style={styles.card}
+    >
       {options.type === 'badge' ? (
         <BadgeArtwork artwork={options.artwork} isVisible={isVisible} />
       ) : (
@@ -44,7 +51,7 @@ export function ToastCard({
           </Text>
         ) : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 

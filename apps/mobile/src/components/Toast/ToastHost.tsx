@@ -8,8 +8,8 @@ import type { ToastOptions } from './showToast';
 import { ToastCard } from './ToastCard';
 
 const toastConfig: ToastConfig = {
-  card: ({ props, isVisible }: ToastConfigParams<ToastOptions>) => (
-    <ToastCard options={props} isVisible={isVisible} />
+  card: ({ props, isVisible, hide }: ToastConfigParams<ToastOptions>) => (
+    <ToastCard options={props} isVisible={isVisible} onDismiss={() => hide()} />
   ),
 };
 

@@ -35,7 +35,7 @@ export const auth = {
   },
   suspended: {
     title: 'Account suspended',
-    message: "It broke the community rules, so it can't sign in. You can still browse as a guest.",
+    message: 'This account broke the community rules. You can still browse as a guest.',
     otherEmail: 'Use another email',
   },
   onboarding: {

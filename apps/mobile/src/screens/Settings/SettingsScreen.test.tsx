@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createAccount } from '../../../test/accounts';
+import { createFakePlatformServices } from '../../../test/fakePlatformServices';
 import { mockServer } from '../../../test/mockServer';
 import { navigateTo, renderApp } from '../../../test/renderApp';
 import { getSession } from '../../services/session';
@@ -29,6 +30,27 @@ it('reverts a setting that fails to save', async () => {
 
   await screen.findByText("Couldn't save that setting");
   expect(await screen.findByRole('switch', { checked: true })).toBeOnTheScreen();
+});
+
+it('dismisses the failure toast on a press', async () => {
+  mockServer.onPatch('/me').networkError();
+  await openSettings();
+  fireEvent.press(screen.getByRole('switch', { name: 'Post to feed' }));
+
+  fireEvent.press(await screen.findByText("Couldn't save that setting"));
+
+  expect(screen.queryByText("Couldn't save that setting")).toBeNull();
+});
+
+it('applies the appearance to what the system draws', async () => {
+  const platformServices = createFakePlatformServices();
+  await renderApp({ platformServices });
+  await navigateTo('Settings');
+
+  fireEvent.press(screen.getByText('Appearance'));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+
+  expect(platformServices.appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
 it('keeps the session when deleting the account fails', async () => {
