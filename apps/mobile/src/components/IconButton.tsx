@@ -59,7 +59,12 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: radii.full,
     },
     round: { backgroundColor: colors.surface },
-    floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
+    floating: {
+      borderWidth: 1,
+      borderColor: colors.divider,
+      backgroundColor: colors.card,
+      boxShadow: shadows.floating,
+    },
     disabled: { opacity: 0.4 },
   }),
 );

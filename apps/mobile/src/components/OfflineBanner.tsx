@@ -10,6 +10,7 @@ import { useFormatters } from '../hooks/useFormatters';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { usePendingMutationCount } from '../hooks/useQueuedMutations';
 import { spacing } from '../theme/layout';
+import { LIMITED_FONT_SCALE } from '../theme/typography';
 import { joinMetadata } from '../utils/joinMetadata';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -72,9 +73,17 @@ function BannerContent({ isOffline, pendingCount }: { isOffline: boolean; pendin
     <View style={[styles.background, { paddingTop: insets.top }]}>
       <View accessible role="status" aria-live="polite" style={styles.banner}>
         <Icon icon={isOffline ? faLinkSlash : faArrowsRotate} size={14} color="warning" />
-        <Text variant="label">{t(isOffline ? 'offline' : 'retrying')}</Text>
+        <Text variant="label" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          {t(isOffline ? 'offline' : 'retrying')}
+        </Text>
         {details !== '' && (
-          <Text variant="metadata" color="secondaryText" align="center" style={styles.details}>
+          <Text
+            variant="metadata"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={styles.details}
+          >
             {details}
           </Text>
         )}

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
 });

@@ -1,9 +1,7 @@
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useDeviceLocationAction } from '../../hooks/useDeviceLocationAction';
 import type { Coordinates } from '../../platform/types';
 
@@ -13,7 +11,6 @@ interface MyLocationButtonProps {
 
 export function MyLocationButton({ onLocated }: MyLocationButtonProps): ReactElement {
   const { t } = useTranslation('map');
-  const styles = useStyles();
   const { selectDevice, isLocating } = useDeviceLocationAction(onLocated);
 
   return (
@@ -25,11 +22,6 @@ export function MyLocationButton({ onLocated }: MyLocationButtonProps): ReactEle
       label={t('myLocation')}
       isDisabled={isLocating}
       onPress={selectDevice}
-      style={styles.button}
     />
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) =>
-  StyleSheet.create({ button: { borderWidth: 1, borderColor: colors.divider } }),
-);

@@ -15,6 +15,7 @@ import { TextField } from '../../components/TextField';
 import { useAuth } from '../../contexts/AuthContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useUpdateAccount } from '../../hooks/useUpdateAccount';
 import type { RootScreenProps } from '../../navigation/types';
 import { illustrations } from '../../theme/artwork';
@@ -25,6 +26,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
   const { t } = useTranslation(['auth', 'errors']);
   const { account, completeSignIn } = useAuth();
   const getErrorMessage = useErrorMessage();
+  const isLargeText = useIsLargeText();
   const updateAccount = useUpdateAccount();
   const [nickname, setNickname] = useState(account?.nickname ?? '');
   const [hasAcceptedRules, setHasAcceptedRules] = useState(false);
@@ -45,16 +47,21 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
     }
   }
 
+  // With large text it scrolls, or the footer would leave no room above the keyboard.
+  const rulesCheckbox = (
+    <Checkbox
+      label={t('onboarding.accept')}
+      isChecked={hasAcceptedRules}
+      onChange={setHasAcceptedRules}
+    />
+  );
+
   return (
     <Screen
       header={<StackHeader leadingAction="close" />}
       footer={
         <>
-          <Checkbox
-            label={t('onboarding.accept')}
-            isChecked={hasAcceptedRules}
-            onChange={setHasAcceptedRules}
-          />
+          {!isLargeText && rulesCheckbox}
           {footerError !== null && (
             <Text variant="metadata" color="error" role="alert">
               {footerError}
@@ -91,9 +98,10 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
           <SectionHeader title={t('rules.title')} />
           <CommunityRuleList />
         </View>
+        {isLargeText && rulesCheckbox}
       </ScreenScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ rules: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ rules: { marginVertical: spacing.sm } });
