@@ -28,6 +28,11 @@ const progressQuery = `
 	UNION ALL
 	SELECT 'category_ambassador', category, count(*) FROM ranked GROUP BY category`
 
+// joinNeighbourhood has a LIMIT so that it stays a lookup per badge. A plain join hashes every neighbourhood.
+const joinNeighbourhood = `LEFT JOIN LATERAL (
+	SELECT name_en, name_ko FROM neighbourhoods WHERE type = 'neighbourhood_master' AND id = scope LIMIT 1
+) neighbourhood ON true`
+
 type badgeRow struct {
 	Type              Type
 	Scope             string
@@ -55,7 +60,7 @@ func (repository repository) listMutationBadges(ctx context.Context, userID, mut
 	err := repository.db.Session(ctx).Raw(`
 		SELECT type, scope, earned_at, neighbourhood.name_en, neighbourhood.name_ko
 		FROM badges
-		LEFT JOIN neighbourhoods neighbourhood ON type = 'neighbourhood_master' AND neighbourhood.id = scope
+		`+joinNeighbourhood+`
 		WHERE user_id = ? AND mutation_id = ?
 		ORDER BY scope`, userID, mutationID).Find(&rows).Error
 	if err != nil {
@@ -70,7 +75,7 @@ func (repository repository) listBadges(ctx context.Context, userID uuid.UUID) (
 		SELECT type, scope, coalesce(ranked_count, 0) AS ranked_count, earned_at, neighbourhood.name_en, neighbourhood.name_ko
 		FROM (`+progressQuery+`) progress
 		FULL JOIN (SELECT type, scope, earned_at FROM badges WHERE user_id = @userID) earned USING (type, scope)
-		LEFT JOIN neighbourhoods neighbourhood ON type = 'neighbourhood_master' AND neighbourhood.id = scope
+		`+joinNeighbourhood+`
 		ORDER BY scope`, map[string]any{"userID": userID}).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list badges of user %s: %w", userID, err)

@@ -19,6 +19,8 @@ const (
 	nearbyRadiusM  = 3000
 	// maxSectionSize limits each query: within walking distance, nearby, elsewhere and private.
 	maxSectionSize = 20
+	// A name with more than maxRareWalkingHitCount matches within walkingRadiusM is taken to be common.
+	maxRareWalkingHitCount = 2
 	// minPartialDishBytes lets a dish match on part of a spelling from two Hangul syllables or four Latin letters.
 	minPartialDishBytes = 4
 )
@@ -91,12 +93,7 @@ func (service *Service) listHits(ctx context.Context, viewerID uuid.UUID, terms 
 	if err != nil {
 		return nil, err
 	}
-	var fartherHits []searchHit
-	if len(walkingHits) == maxSectionSize {
-		fartherHits, err = service.repository.searchElsewhere(ctx, terms, center)
-	} else {
-		fartherHits, err = service.searchNearbyAndElsewhere(ctx, terms, center)
-	}
+	fartherHits, err := service.searchFarther(ctx, terms, center, len(walkingHits))
 	if err != nil {
 		return nil, err
 	}
@@ -107,9 +104,14 @@ func (service *Service) listHits(ctx context.Context, viewerID uuid.UUID, terms 
 	return slices.Concat(walkingHits, fartherHits, privateHits), nil
 }
 
-// searchNearbyAndElsewhere tries the name index first, because the other sources are slowest for a rare name.
-func (service *Service) searchNearbyAndElsewhere(ctx context.Context, terms searchTerms, center *geo.Point) ([]searchHit, error) {
-	if len(terms.dishIDs) == 0 && utf8.RuneCountInString(terms.text) > 1 {
+// searchFarther returns the matches elsewhere, after those within nearbyRadiusM unless the nearby section is full.
+// It tries the name index first for a name that may be rare, because the other sources are slowest for one.
+func (service *Service) searchFarther(ctx context.Context, terms searchTerms, center *geo.Point, walkingHitCount int) ([]searchHit, error) {
+	if walkingHitCount == maxSectionSize {
+		return service.repository.searchElsewhere(ctx, terms, center)
+	}
+	mayBeRareName := walkingHitCount <= maxRareWalkingHitCount && len(terms.dishIDs) == 0 && utf8.RuneCountInString(terms.text) > 1
+	if mayBeRareName {
 		if hits, isRare, err := service.repository.searchRareName(ctx, terms, center); err != nil || isRare {
 			return hits, err
 		}
