@@ -143,6 +143,8 @@ export const ranking = {
     firstMessage: "Add another and we'll ask which was better.",
     total: 'Out of {{count}} places you have ranked',
     offline: "Saved on this phone. It will sync when you're back online.",
+    badges_one: 'New badge',
+    badges_other: 'New badges',
     viewRanking: 'See My Ranking',
   },
   badge: {

@@ -144,6 +144,8 @@ export const ranking: typeof english = {
     firstMessage: '한 곳 더 등록하면 어디가 더 좋았는지 여쭤볼게요.',
     total: '지금까지 순위를 매긴 {{count}}곳 중에서',
     offline: '휴대폰에 저장했어요. 연결되면 자동으로 반영돼요.',
+    badges_one: '새로 받은 배지',
+    badges_other: '새로 받은 배지',
     viewRanking: '내 랭킹 보기',
   },
   badge: {

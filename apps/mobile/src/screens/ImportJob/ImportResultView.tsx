@@ -25,6 +25,13 @@ export function ImportResultView({
   const { addedCount, pendingCount, alreadyPresentCount, createdRestaurantCount } = result;
   const queuedCount = addedCount + pendingCount;
   const hasQueuedItems = queuedCount > 0;
+  // On its own, addedCount would repeat the title.
+  const hasBreakdown = pendingCount + alreadyPresentCount > 0;
+  const stats = [
+    { value: addedCount, label: t('result.ready') },
+    { value: pendingCount, label: t('result.pending') },
+    { value: alreadyPresentCount, label: t('result.alreadyPresent') },
+  ];
 
   const footer = hasQueuedItems ? (
     <>
@@ -43,11 +50,7 @@ export function ImportResultView({
           hasQueuedItems ? t('result.title', { count: queuedCount }) : t('result.nothingTitle')
         }
         message={t(hasQueuedItems ? 'result.message' : 'result.nothingMessage')}
-        stats={[
-          { value: addedCount, label: t('result.ready') },
-          { value: pendingCount, label: t('result.pending') },
-          { value: alreadyPresentCount, label: t('result.alreadyPresent') },
-        ]}
+        stats={hasBreakdown ? stats : []}
       >
         {createdRestaurantCount > 0 && (
           <IconNote icon={faLock} text={t('result.created', { count: createdRestaurantCount })} />

@@ -47,7 +47,7 @@ export function ImportReview({
     job.status === 'done' && counts.byFilter.unresolved > 0 ? 'unresolved' : 'all',
   );
   const visibleItems = useMemo(
-    () => job.items.filter((item) => matchesFilter(item, filter)),
+    () => (filter === 'all' ? job.items : job.items.filter((item) => matchesFilter(item, filter))),
     [job.items, filter],
   );
   const [sheet, setSheet] = useState({ item: job.items[0], isOpen: false });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +32,7 @@ export function ReviewControls({
   onEdit,
 }: ReviewControlsProps): ReactElement {
   const { t } = useTranslation('imports');
-  const bulkSelection = getBulkSelection(visibleItems);
+  const bulkSelection = useMemo(() => getBulkSelection(visibleItems), [visibleItems]);
   const canAcceptAll =
     counts.acceptableSuggestionCount > 0 && filter !== 'matched' && filter !== 'new';
   const isFilterOffered = (value: ReviewFilter) =>

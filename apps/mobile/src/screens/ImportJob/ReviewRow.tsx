@@ -28,7 +28,7 @@ import { useItemSubtitle } from './useItemSubtitle';
 
 const TILE_SIZE = 44;
 const CHECKBOX_COLUMN_WIDTH = 36;
-const MAX_NAME_LINE_COUNT = 3;
+const MAX_NAME_LINE_COUNT = 4;
 
 const STATUS_TONES: Record<ImportItem['matchStatus'] | 'confirmed', StatusTone> = {
   matched: 'success',
@@ -77,7 +77,7 @@ function ReviewRowContent({
         <Pressable disabled={isLocked} onPress={() => onOpen(item)} style={styles.content}>
           <ArtworkTile artwork={getItemArtwork(item, restaurant)} size={TILE_SIZE} />
           <View style={styles.texts}>
-            <View style={styles.title}>
+            <View style={isLargeText ? styles.stackedTitle : styles.title}>
               <Text
                 variant="row"
                 numberOfLines={isLargeText ? undefined : MAX_NAME_LINE_COUNT}
@@ -157,15 +157,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  // The pill wraps under a long name instead of narrowing it.
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 6,
-    rowGap: 2,
-  },
+  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
+  stackedTitle: { gap: spacing.xs },
   name: { flexShrink: 1 },
   subtitleBesideUndo: { marginRight: MIN_TOUCH_SIZE - spacing.md },
   undo: {

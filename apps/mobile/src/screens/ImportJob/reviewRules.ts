@@ -41,32 +41,35 @@ export function matchesFilter(item: ImportItem, filter: ReviewFilter): boolean {
   }
 }
 
+/** Makes a single pass, because it runs over up to 10,000 items after each decision. */
 export function countItems(items: readonly ImportItem[]): ReviewCounts {
-  const count = (isCounted: (item: ImportItem) => boolean) => items.filter(isCounted).length;
-  const countFilter = (filter: ReviewFilter) => count((item) => matchesFilter(item, filter));
-  const countExcluded = (reason: ExclusionReason) =>
-    count((item) => item.exclusionReason === reason && !item.isSelected);
-  const isConfirmable = (item: ImportItem) => item.isSelected && !item.isConfirmed;
-
-  return {
-    byFilter: {
-      all: items.length,
-      unresolved: countFilter('unresolved'),
-      matched: countFilter('matched'),
-      new: countFilter('new'),
-      unmatched: countFilter('unmatched'),
-    },
-    byExclusionReason: {
-      closed: countExcluded('closed'),
-      non_food: countExcluded('non_food'),
-      address_only: countExcluded('address_only'),
-    },
-    confirmableCount: count(isConfirmable),
-    withoutPositionCount: count(
-      (item) => isConfirmable(item) && !item.matchId && !getItemPosition(item),
-    ),
-    acceptableSuggestionCount: count(hasAcceptableSuggestion),
+  const counts: ReviewCounts = {
+    byFilter: { all: items.length, unresolved: 0, matched: 0, new: 0, unmatched: 0 },
+    byExclusionReason: { closed: 0, non_food: 0, address_only: 0 },
+    confirmableCount: 0,
+    withoutPositionCount: 0,
+    acceptableSuggestionCount: 0,
   };
+  for (const item of items) {
+    const isConfirmable = item.isSelected && !item.isConfirmed;
+    counts.byFilter[item.matchStatus] += 1;
+    if (matchesFilter(item, 'unresolved')) {
+      counts.byFilter.unresolved += 1;
+    }
+    if (item.exclusionReason && !item.isSelected) {
+      counts.byExclusionReason[item.exclusionReason] += 1;
+    }
+    if (isConfirmable) {
+      counts.confirmableCount += 1;
+    }
+    if (isConfirmable && !item.matchId && !getItemPosition(item)) {
+      counts.withoutPositionCount += 1;
+    }
+    if (hasAcceptableSuggestion(item)) {
+      counts.acceptableSuggestionCount += 1;
+    }
+  }
+  return counts;
 }
 
 /**
