@@ -75,6 +75,14 @@ describe('CompareScreen', () => {
     expect(haptics.trigger).toHaveBeenCalledTimes(1);
   });
 
+  it('offers sign-in without a session', async () => {
+    await renderApp();
+
+    await navigateTo('Compare', { visitId: 'New', shouldCreatePost: true });
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
   it('returns to the previous screen in a queue run', async () => {
     await openCompare({ isQueueRun: true });
 

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { GuestState } from '../../components/GuestState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
+import { useAuth } from '../../contexts/AuthContext';
 import { useImportJob } from '../../hooks/useImports';
 import type { RootScreenProps } from '../../navigation/types';
 import type { ImportResult, ImportSource } from '../../services/apiTypes';
@@ -18,6 +20,7 @@ import { ReviewSkeleton } from './ReviewSkeleton';
 
 export function ImportJobScreen({ navigation, route }: RootScreenProps<'ImportJob'>): ReactElement {
   const { t } = useTranslation('imports');
+  const { isSignedIn } = useAuth();
   const query = useImportJob(route.params.importId);
   const [result, setResult] = useState<ImportResult | null>(null);
   const job = query.data;
@@ -66,6 +69,9 @@ export function ImportJobScreen({ navigation, route }: RootScreenProps<'ImportJo
   }
 
   const renderContent = () => {
+    if (!isSignedIn) {
+      return <GuestState feature="ranking" />;
+    }
     if (!job) {
       return query.isError ? (
         <ErrorState error={query.error} onRetry={query.refetch} isRetrying={query.isFetching} />

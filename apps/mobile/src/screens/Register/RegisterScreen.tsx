@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { GuestState } from '../../components/GuestState';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { useAuth } from '../../contexts/AuthContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useCachedRestaurantSummary, useRestaurant } from '../../hooks/useRestaurant';
 import { useVisits } from '../../hooks/useVisits';
@@ -24,6 +26,7 @@ interface Subject {
 
 export function RegisterScreen({ navigation, route }: RootScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation(['ranking', 'common']);
+  const { isSignedIn } = useAuth();
   const isOffline = useIsOffline();
   const visits = useVisits();
   const detail = useRestaurant(route.params.restaurantId);
@@ -56,6 +59,9 @@ export function RegisterScreen({ navigation, route }: RootScreenProps<'Register'
   }
 
   function renderPlaceholder() {
+    if (!isSignedIn) {
+      return <GuestState feature="ranking" />;
+    }
     const error = visits.data ? detail.error : visits.error;
     if (error && isOffline) {
       return (

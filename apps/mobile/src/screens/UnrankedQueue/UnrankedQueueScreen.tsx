@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { GuestState } from '../../components/GuestState';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
@@ -22,7 +23,7 @@ export function UnrankedQueueScreen({
   navigation,
 }: RootScreenProps<'UnrankedQueue'>): ReactElement {
   const { t } = useTranslation('imports');
-  const { account } = useAuth();
+  const { account, isSignedIn } = useAuth();
   const [shouldCreatePost, setShouldCreatePost] = useState(account?.shouldPostByDefault ?? true);
   const run = useQueueRun();
   const { currentEntry, counts } = run;
@@ -88,28 +89,36 @@ export function UnrankedQueueScreen({
     );
   }
 
-  return (
-    <Screen header={<StackHeader title={t('queue.title')} leadingAction="close" />}>
-      {run.isLoading ? (
+  function renderPlaceholder() {
+    if (!isSignedIn) {
+      return <GuestState feature="ranking" />;
+    }
+    if (run.isLoading) {
+      return (
         <SkeletonGroup style={styles.skeleton}>
           <Skeleton width="100%" height={8} radius={radii.full} />
           <Skeleton width="100%" height={240} radius={radii.card} />
           <Skeleton width="40%" height={18} />
           <Skeleton width="80%" height={36} radius={radii.full} />
         </SkeletonGroup>
-      ) : run.loadError ? (
-        <ErrorState error={run.loadError} onRetry={run.reload} />
-      ) : (
-        <EmptyState
-          artwork={illustrations.inbox}
-          title={t('queue.emptyTitle')}
-          message={t('queue.emptyMessage')}
-          action={{
-            label: t('queue.emptyAction'),
-            onPress: () => navigation.popTo('ImportSource'),
-          }}
-        />
-      )}
+      );
+    }
+    if (run.loadError) {
+      return <ErrorState error={run.loadError} onRetry={run.reload} />;
+    }
+    return (
+      <EmptyState
+        artwork={illustrations.inbox}
+        title={t('queue.emptyTitle')}
+        message={t('queue.emptyMessage')}
+        action={{ label: t('queue.emptyAction'), onPress: () => navigation.popTo('ImportSource') }}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('queue.title')} leadingAction="close" />}>
+      {renderPlaceholder()}
     </Screen>
   );
 }
