@@ -144,6 +144,23 @@ test('shows the imported places on Home at once', async ({ page, openApp, user }
   await expect(page.getByRole('region', { name: 'From your places' })).toBeVisible();
 });
 
+test('shows a place without a category on Home if its name implies a dish', async ({
+  page,
+  openApp,
+  user,
+  origin,
+}) => {
+  await openApp({ user });
+  await importFile(page, buildGoogleExport([{ name: '골목돈가스', ...origin }]));
+  await expect(getRow(page, '골목돈가스')).toContainText('Japanese');
+  await confirmImport(page, 1);
+
+  await getButton(page, 'Later').click();
+  await page.getByRole('tab', { name: 'Now' }).click();
+
+  await expect(page.getByRole('region', { name: 'From your places' })).toContainText('골목돈가스');
+});
+
 test('explains a private list and keeps the link', async ({ page, openApp, user }) => {
   await openApp({ user });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRestaurantSubtitle } from '../../hooks/useRestaurantSubtitle';
 import type { RestaurantSummary } from '../../services/apiTypes';
 import { getFoodArtwork } from '../../theme/foodArtwork';
@@ -21,12 +22,13 @@ interface VisitHeaderProps {
 export function VisitHeader({ restaurant, dishId, memo, caption }: VisitHeaderProps): ReactElement {
   const { t } = useTranslation('ranking');
   const getSubtitle = useRestaurantSubtitle();
+  const isLargeText = useIsLargeText();
   const artwork = getFoodArtwork(restaurant.category, dishId);
 
   return (
     <GradientSurface tint={artwork.tint} style={styles.header}>
       <View style={styles.row}>
-        <ArtworkImage artwork={artwork} size={56} />
+        {!isLargeText && <ArtworkImage artwork={artwork} size={56} />}
         <View style={styles.titles}>
           <Text variant="heading" role="heading">
             {restaurant.name}

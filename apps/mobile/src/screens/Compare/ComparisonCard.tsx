@@ -51,6 +51,7 @@ export function ComparisonCard({
   const appearanceStyle = useAppearanceStyle(state);
   const isShortWindow = useIsShortWindow();
   const isLargeText = useIsLargeText();
+  const isCompact = isShortWindow || isLargeText;
   const { restaurant, photoUrl } = visit;
   const artwork = getFoodArtwork(restaurant.category, visit.dishIds[0]);
   const reminder = visit.note || visit.memo;
@@ -73,12 +74,12 @@ export function ComparisonCard({
       >
         <GradientSurface tint={tint} style={styles.surface}>
           <View style={styles.artwork}>
-            <ArtworkImage artwork={artwork} size={isShortWindow ? 48 : 96} />
+            <ArtworkImage artwork={artwork} size={isCompact ? 48 : 96} />
           </View>
           <CoverPhoto photoUrl={photoUrl} />
           <View style={[styles.texts, Boolean(photoUrl) && styles.textsOnPhoto]}>
             <Text
-              variant={isShortWindow ? 'row' : 'heading'}
+              variant={isCompact ? 'row' : 'heading'}
               color={photoUrl ? 'onPhoto' : 'text'}
               align="center"
               numberOfLines={isLargeText ? undefined : 2}
