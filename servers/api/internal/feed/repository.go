@@ -111,6 +111,7 @@ const selectPageContent = `
 	ORDER BY post.created_at DESC, post.id DESC`
 
 // feedQuery reads at most one page per author, so its cost does not grow with the total number of posts.
+// It filters the authors itself, because with visible_posts the planner may sort all posts of each.
 const feedQuery = `
 	WITH page AS (
 		SELECT recent.id
@@ -120,10 +121,11 @@ const feedQuery = `
 			UNION SELECT other_id FROM similarities WHERE user_id = @viewerID
 		) author
 		CROSS JOIN LATERAL (
-			SELECT id, created_at FROM visible_posts(@viewerID)
-			WHERE user_id = author.id AND (created_at, id) < (@cursorTime, @cursorID)
+			SELECT id, created_at FROM posts
+			WHERE user_id = author.id AND status = 'visible' AND (created_at, id) < (@cursorTime, @cursorID)
 			ORDER BY created_at DESC, id DESC LIMIT @limit
 		) recent
+		WHERE NOT EXISTS (SELECT FROM hidden_users(@viewerID) WHERE hidden_id = author.id)
 		ORDER BY recent.created_at DESC, recent.id DESC LIMIT @limit
 	)` + selectPageContent
 
