@@ -55,7 +55,7 @@ function BadgeStatus({ badge }: { badge: Badge }) {
 
   if (badge.earnedAt) {
     return (
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" style={styles.earned}>
         {t('badges.earned')}
       </Text>
     );
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
   },
   tileInRow: { flex: 1 },
+  earned: { marginTop: 'auto' },
   progress: {
     alignSelf: 'stretch',
     gap: spacing.xs,
