@@ -9,7 +9,8 @@ import {
   listRankedVisits,
   rankRestaurants,
 } from './support/restaurants';
-import { getButton, openModeration, signInModerator } from './support/social';
+import { locateButton } from './support/screenStates';
+import { openModeration, signInModerator } from './support/social';
 import { createUser, type TestUser } from './support/users';
 
 let moderator: TestUser;
@@ -24,7 +25,7 @@ async function openQueueTab(page: Page, tabName: RegExp) {
 }
 
 function confirmDialog(page: Page, buttonName: string) {
-  return getButton(page.getByRole('alertdialog'), buttonName).click();
+  return locateButton(page.getByRole('alertdialog'), buttonName).click();
 }
 
 async function listFeedTexts(viewer: TestUser): Promise<string[]> {
@@ -72,12 +73,12 @@ test('acceptance 12: a post that a moderator hides disappears from all feeds', a
 
   await openQueueTab(page, /^Posts/);
   const card = page.getByRole('article', { name: 'Reported post by follower_shop' });
-  await getButton(card, 'Hide post').click();
+  await locateButton(card, 'Hide post').click();
   await confirmDialog(page, 'Hide post');
 
   await expect(card).toBeHidden();
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Feed' }).click();
   await expect(page.getByRole('article').first()).toBeVisible();
   await expect(page.getByText(note)).toHaveCount(0);
@@ -91,13 +92,13 @@ test('a suspension can be undone', async ({ page, openApp, origin, user }) => {
   await openApp({ user: moderator });
   await openQueueTab(page, /^Posts/);
 
-  await getButton(page, 'Suspend loud_mouth').click();
+  await locateButton(page, 'Suspend loud_mouth').click();
   await confirmDialog(page, 'Suspend');
   await expect(page.getByText('Rude words')).toBeHidden();
   await expect(author.api.GET('/me')).rejects.toThrow('401');
 
-  await getButton(page, 'Suspended users').click();
-  await getButton(page, 'Reinstate loud_mouth').click();
+  await locateButton(page, 'Suspended users').click();
+  await locateButton(page, 'Reinstate loud_mouth').click();
 
   await expect(page.getByText('Nobody is suspended')).toBeVisible();
   expect(await listFeedTexts(author)).toContain('Rude words');
@@ -125,13 +126,13 @@ test('a merge follows its preview and the chosen survivor', async ({
   await openQueueTab(page, /^Duplicates/);
   const card = page.getByRole('article', { name: 'Twin Noodle and Twin Noodle House' });
 
-  await getButton(card, 'Review').click();
+  await locateButton(card, 'Review').click();
   await expect(page.getByRole('radio', { name: 'Keep Twin Noodle,' })).toBeChecked();
   await page.getByRole('radio', { name: 'Keep Twin Noodle House' }).click();
   await expect(page.getByText('What moves to Twin Noodle House')).toBeVisible();
   await expect(page.getByText('1 person ranked both')).toBeVisible();
   await expect(page.getByText('1 comparison between the two')).toBeVisible();
-  await getButton(page, 'Merge').click();
+  await locateButton(page, 'Merge').click();
   await confirmDialog(page, 'Merge');
 
   await expect(page.getByRole('heading', { name: 'Moderation' })).toBeVisible();
@@ -156,21 +157,21 @@ test('a correction moves the pin and resolves its report', async ({
   await openApp({ user: moderator });
   await openQueueTab(page, /^Places/);
 
-  await getButton(
+  await locateButton(
     page.getByRole('article', { name: 'Report on Misplaced Grill' }),
     'Fix pin',
   ).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Corner Grill');
-  await getButton(page, 'Move pin').click();
-  await getButton(page, 'Use this spot').hover();
+  await locateButton(page, 'Move pin').click();
+  await locateButton(page, 'Use this spot').hover();
   await page.mouse.move(200, 300);
   await page.mouse.down();
   await page.mouse.move(200, 400, { steps: 5 });
   await page.mouse.up();
   // The map reports its region only after the movement has ended.
-  await getButton(page, 'Use this spot').click({ delay: 500 });
+  await locateButton(page, 'Use this spot').click({ delay: 500 });
   await expect(page.getByText(/^Moved \d+/)).toBeVisible();
-  await getButton(page, 'Save changes').click();
+  await locateButton(page, 'Save changes').click();
 
   await expect(page.getByRole('heading', { name: 'Moderation' })).toBeVisible();
   await expect(page.getByRole('article', { name: /Misplaced Grill|Corner Grill/ })).toBeHidden();
@@ -189,16 +190,16 @@ test('a closed restaurant can be found and reopened', async ({ page, openApp, or
   await openQueueTab(page, /^Places/);
   const card = page.getByRole('article', { name: 'Report on Shuttered Cafe' });
 
-  await getButton(card, 'Mark closed').click();
+  await locateButton(card, 'Mark closed').click();
   await confirmDialog(page, 'Mark closed');
   await expect(card).toBeHidden();
   expect((await getRestaurant(restaurant.id)).isClosed).toBe(true);
 
-  await getButton(page, 'Find a place to correct').click();
+  await locateButton(page, 'Find a place to correct').click();
   await page.getByRole('searchbox').fill('Shuttered');
   await page.getByRole('button', { name: /Shuttered Cafe/ }).click();
   await page.getByRole('switch', { name: 'Closed down' }).click();
-  await getButton(page, 'Save changes').click();
+  await locateButton(page, 'Save changes').click();
 
   await expect(page.getByText('Changes saved')).toBeVisible();
   expect((await getRestaurant(restaurant.id)).isClosed).toBe(false);

@@ -5,14 +5,8 @@ import { offsetCoordinates } from '../support/coordinates';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { createRestaurant, rankRestaurants } from '../support/restaurants';
-import {
-  getButton,
-  LONG_NICKNAME,
-  LONG_RESTAURANT_NAME,
-  openModeration,
-  signInModerator,
-  uploadPhoto,
-} from '../support/social';
+import { locateButton, LONG_RESTAURANT_NAME } from '../support/screenStates';
+import { LONG_NICKNAME, openModeration, signInModerator, uploadPhoto } from '../support/social';
 import { createUser, type TestUser } from '../support/users';
 
 const EMPTY_QUEUE: ModerationQueue = {
@@ -56,16 +50,16 @@ test('the merge preview and the correction form are accessible', async ({ page, 
   await auditRequestStates(page, {
     screenName: 'merge',
     pathPattern: '/moderation/merge*',
-    openScreen: () => getButton(page, 'Review').first().click(),
+    openScreen: () => locateButton(page, 'Review').first().click(),
   });
   await auditOnceVisible(page, 'Which one should stay?', 'merge-content');
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
 
   await page.getByRole('tab', { name: /^Places/ }).click();
   await auditRequestStates(page, {
     screenName: 'correction',
     pathPattern: '/restaurants/*',
-    openScreen: () => getButton(page, 'Fix pin').first().click(),
+    openScreen: () => locateButton(page, 'Fix pin').first().click(),
   });
   await auditOnceVisible(page, 'Move pin', 'correction-content');
   await page.getByRole('textbox', { name: 'Name' }).clear();
@@ -79,7 +73,7 @@ test('an empty queue and its sheets are accessible', async ({ page, openApp }) =
   await openModeration(page);
 
   await auditOnceVisible(page, 'No reported posts', 'moderation-empty');
-  await getButton(page, 'Find a place to correct').click();
+  await locateButton(page, 'Find a place to correct').click();
   await page.getByRole('searchbox').fill('Kalguksu');
   await auditOnceVisible(page, /\w Kalguksu/, 'moderation-picker');
 });
@@ -112,12 +106,12 @@ test('long names are accessible', async ({ page, openApp, origin, user }) => {
 
   await page.getByRole('tab', { name: /^Places/ }).click();
   const reportCard = page.getByRole('article', { name: LONG_RESTAURANT_NAME }).last();
-  await getButton(reportCard, 'Review').click();
+  await locateButton(reportCard, 'Review').click();
   await auditOnceVisible(page, /different branches/, 'merge-long');
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
 
   await moderator.api.PUT('/moderation/suspensions/{id}', suspension);
-  await getButton(page, 'Suspended users').click();
+  await locateButton(page, 'Suspended users').click();
   await auditOnceVisible(page, /^Reinstate$/, 'moderation-suspensions');
   await moderator.api.DELETE('/moderation/suspensions/{id}', suspension);
 });

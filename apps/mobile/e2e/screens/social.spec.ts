@@ -5,12 +5,11 @@ import { expect, test } from '../support/fixtures';
 import { locateOfflineBanner } from '../support/offlineSteps';
 import { createRestaurants, rankRestaurants } from '../support/restaurants';
 import { openSettings } from '../support/signInSteps';
+import { locateButton, LONG_RESTAURANT_NAME } from '../support/screenStates';
 import {
   createRestaurantNames,
   followUser,
-  getButton,
   LONG_NICKNAME,
-  LONG_RESTAURANT_NAME,
   signInSeededDiner,
   uploadPhoto,
 } from '../support/social';
@@ -47,9 +46,9 @@ test('Feed is accessible with posts, its sheets and offline', async ({ page, ope
   await page.context().setOffline(false);
 
   const post = page.getByRole('article').filter({ hasText: 'Their #' }).first();
-  await getButton(post, 'Post options').click();
+  await locateButton(post, 'Post options').click();
   await auditOnceVisible(page, 'Report post', 'feed-menu');
-  await getButton(page, 'Report post').click();
+  await locateButton(page, 'Report post').click();
   await auditOnceVisible(page, 'Spam or advertising', 'feed-report');
 });
 
@@ -63,9 +62,9 @@ test('Me and the screens behind it are accessible with content', async ({ page, 
   });
   await auditOnceVisible(page, /shared$/, 'me-content');
 
-  await getButton(page, 'See all badges').click();
+  await locateButton(page, 'See all badges').click();
   await auditOnceVisible(page, 'In progress', 'badges-content');
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
 
   await auditRequestStates(page, {
     screenName: 'follows',
@@ -82,7 +81,7 @@ test("Twins and a twin's profile are accessible", async ({ page, openApp }) => {
   await auditRequestStates(page, {
     screenName: 'twins',
     pathPattern: '/twins',
-    openScreen: () => getButton(page, 'Taste twins').click(),
+    openScreen: () => locateButton(page, 'Taste twins').click(),
   });
   await auditOnceVisible(page, 'Your twins love', 'twins-content');
 
@@ -91,7 +90,7 @@ test("Twins and a twin's profile are accessible", async ({ page, openApp }) => {
     .first()
     .click();
   await auditOnceVisible(page, /taste match$/, 'profile-content');
-  await getButton(page, 'Profile options').click();
+  await locateButton(page, 'Profile options').click();
   await page.getByRole('button', { name: /^Block / }).click();
   await auditOnceVisible(page, /They aren't told/, 'profile-block');
 });
@@ -101,21 +100,21 @@ test("a new user's empty screens are accessible", async ({ page, openApp, user }
 
   await openTab(page, 'Feed');
   await auditOnceVisible(page, /places ranked/, 'feed-empty');
-  await getButton(page, 'Taste twins').click();
+  await locateButton(page, 'Taste twins').click();
   await auditOnceVisible(page, '0 of 5 ranked', 'twins-locked');
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
 
   await openTab(page, 'Me');
   await auditOnceVisible(page, '0 of 5 ranked', 'me-empty');
-  await getButton(page, 'See all badges').click();
+  await locateButton(page, 'See all badges').click();
   await auditOnceVisible(page, 'No badges yet', 'badges-empty');
-  await getButton(page, 'Back').click();
-  await getButton(page, '0 followers').click();
+  await locateButton(page, 'Back').click();
+  await locateButton(page, '0 followers').click();
   await auditOnceVisible(page, 'No followers yet', 'follows-empty');
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
 
   await openSettings(page);
-  await getButton(page, 'Blocked users').click();
+  await locateButton(page, 'Blocked users').click();
   await auditOnceVisible(page, "You haven't blocked anyone", 'blocked-empty');
 });
 
@@ -123,12 +122,12 @@ test('Edit profile is accessible with an error and its sheet', async ({ page, op
   await openApp({ user: await createUser({ nickname: 'noodle_walker' }) });
   await openTab(page, 'Me');
 
-  await getButton(page, 'Edit profile').click();
+  await locateButton(page, 'Edit profile').click();
   await auditOnceVisible(page, 'Add photo', 'edit-content');
   await page.getByRole('textbox', { name: 'Nickname' }).fill('a');
-  await getButton(page, 'Save').click();
+  await locateButton(page, 'Save').click();
   await auditOnceVisible(page, /2 to 20 characters/, 'edit-invalid');
-  await getButton(page, 'Add photo').click();
+  await locateButton(page, 'Add photo').click();
   await auditOnceVisible(page, 'Choose from library', 'edit-sheet');
 });
 
@@ -151,19 +150,19 @@ test('long names and a photo are accessible', async ({ page, openApp, user, orig
   await expect(page.getByText('People to follow')).toBeVisible();
   await page.getByText(/^Hand-cut noodles/).scrollIntoViewIfNeeded();
   await auditScreen(page, 'feed-long');
-  await getButton(page, `${LONG_NICKNAME}'s profile`).click();
+  await locateButton(page, `${LONG_NICKNAME}'s profile`).click();
   await auditOnceVisible(page, 'No taste match yet', 'profile-long');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Taste twins').click();
+  await locateButton(page, 'Back').click();
+  await locateButton(page, 'Taste twins').click();
   await auditOnceVisible(page, 'No twins yet', 'twins-empty');
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
 
   await openTab(page, 'Me');
-  await getButton(page, '1 following').click();
+  await locateButton(page, '1 following').click();
   await auditOnceVisible(page, '1 place ranked', 'follows-long');
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
   await openSettings(page);
-  await getButton(page, 'Blocked users').click();
+  await locateButton(page, 'Blocked users').click();
   await auditOnceVisible(page, /^Unblock$/, 'blocked-long');
 });
 
@@ -172,7 +171,7 @@ test('an unavailable profile is accessible', async ({ page, openApp, user }) => 
   await followUser(follower, user);
   await openApp({ user });
   await openTab(page, 'Me');
-  await getButton(page, '1 follower').click();
+  await locateButton(page, '1 follower').click();
   const followerRow = page.getByRole('button', { name: /^mandu_fan/ });
   await followerRow.waitFor();
 

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { auditScreen } from './auditScreen';
 import { API_URL } from './environment';
+import { holdRequests } from './screenStates';
 
 interface RequestStateAudit {
   screenName: string;
@@ -18,12 +19,7 @@ export async function auditRequestStates(
   await page.evaluate(() => {
     Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {}, configurable: true });
   });
-  let failRequests!: () => void;
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await page.route(API_URL + pathPattern, async (route) => {
-    await failure;
-    await route.abort();
-  });
+  const failRequests = await holdRequests(page, pathPattern);
 
   await openScreen();
   await expect(page.getByLabel('Loading').filter({ visible: true }).first()).toBeVisible();

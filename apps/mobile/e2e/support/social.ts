@@ -5,7 +5,6 @@ import { openSettings } from './signInSteps';
 import { signIn, type TestUser } from './users';
 
 export const LONG_NICKNAME = 'midnight_noodle_walk';
-export const LONG_RESTAURANT_NAME = "Grandmother's Hand-Cut Noodles and Mandu";
 
 /** A PNG of one pixel. */
 export const PHOTO_FILE = {
@@ -60,8 +59,4 @@ export async function signInModerator(): Promise<TestUser> {
 export async function openModeration(page: Page): Promise<void> {
   await openSettings(page);
   await page.getByRole('button', { name: 'Moderation' }).click();
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
