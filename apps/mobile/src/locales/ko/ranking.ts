@@ -126,7 +126,7 @@ export const ranking: typeof english = {
   },
   compare: {
     question: '어디가 더 좋았나요?',
-    progress: '최대 {{count}}번 중 {{number}}번째',
+    progress: '{{number}} / 최대 {{count}}번',
     or: 'vs',
     new: '새로 등록',
     position: '내 {{position}}위',

@@ -42,7 +42,8 @@ export function RankResultScreen({
         <ButtonRow>
           <Button
             variant="secondary"
-            label={t('result.viewRanking')}
+            label={t('title')}
+            aria-label={t('result.viewRanking')}
             onPress={() => navigation.popTo('Tabs', { screen: 'MyRanking' })}
           />
           <Button label={t('common:actions.done')} onPress={navigation.goBack} />
