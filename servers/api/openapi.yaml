@@ -812,7 +812,7 @@ paths:
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Twins' }
+              schema: { $ref: '#/components/schemas/SimilarityOverview' }
         default: { $ref: '#/components/responses/Error' }
 
   /users/{id}:
@@ -1483,7 +1483,7 @@ components:
         - missingRankerCount
         - dishTags
         - isFavourite
-        - twinRankings
+        - similarUserRankings
         - postCount
       properties:
         id:
@@ -1502,12 +1502,12 @@ components:
           type: array
           items: { $ref: '#/components/schemas/DishTag' }
         isFavourite: { type: boolean }
-        twinRankings:
+        similarUserRankings:
           type: array
-          items: { $ref: '#/components/schemas/TwinRanking' }
+          items: { $ref: '#/components/schemas/SimilarUserRanking' }
         postCount: { type: integer }
 
-    TwinRanking:
+    SimilarUserRanking:
       type: object
       required: [user, score, overlap, position]
       properties:
@@ -1578,14 +1578,14 @@ components:
 
     Recommendation:
       type: object
-      required: [dishId, dish, restaurant, reason, twinCount]
+      required: [dishId, dish, restaurant, reason, similarUserCount]
       properties:
         dishId: { $ref: '#/components/schemas/Slug' }
         dish: { $ref: '#/components/schemas/DishSummary' }
         restaurant: { $ref: '#/components/schemas/RestaurantSummary' }
         reason: { $ref: '#/components/schemas/Reason' }
         viewerPosition: { type: integer }
-        twinCount: { type: integer, description: Taste twins who love the restaurant. }
+        similarUserCount: { type: integer, description: Taste twins who love the restaurant. }
 
     PersonalRecommendation:
       type: object
@@ -1763,7 +1763,7 @@ components:
         requiredCount: { type: integer }
         earnedAt: { type: string, format: date-time }
 
-    Twin:
+    SimilarUser:
       type: object
       required: [user, score, overlap, isFollowing]
       properties:
@@ -1776,25 +1776,25 @@ components:
         topRestaurantName: { type: string }
         isFollowing: { type: boolean }
 
-    Twins:
+    SimilarityOverview:
       type: object
-      required: [rankedCount, requiredRankedCount, twins, lovedRestaurants]
+      required: [rankedCount, requiredRankedCount, similarUsers, preferredRestaurants]
       properties:
         rankedCount: { type: integer }
         requiredRankedCount: { type: integer }
-        twins:
+        similarUsers:
           type: array
-          items: { $ref: '#/components/schemas/Twin' }
-        lovedRestaurants:
+          items: { $ref: '#/components/schemas/SimilarUser' }
+        preferredRestaurants:
           type: array
-          items: { $ref: '#/components/schemas/LovedRestaurant' }
+          items: { $ref: '#/components/schemas/PreferredRestaurant' }
 
-    LovedRestaurant:
+    PreferredRestaurant:
       type: object
-      required: [restaurant, twinCount]
+      required: [restaurant, similarUserCount]
       properties:
         restaurant: { $ref: '#/components/schemas/RestaurantSummary' }
-        twinCount: { type: integer }
+        similarUserCount: { type: integer }
 
     RankedRestaurant:
       type: object

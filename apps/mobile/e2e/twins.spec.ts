@@ -47,12 +47,12 @@ test('ranking a fifth shared place finds a twin and their favourite', async ({
   user,
   origin,
 }) => {
-  const twin = await createUser({ nickname: 'mandu_fan' });
+  const similarUser = await createUser({ nickname: 'mandu_fan' });
   // The suffix keeps Search from finding the restaurants of other tests.
   const fifthName = `Fifth ${Date.now().toString(36)}`;
   const names = ['Hidden Gem', ...createRestaurantNames(4), fifthName];
-  const restaurants = await createRestaurants(twin, origin, names);
-  await rankRestaurants(twin, restaurants);
+  const restaurants = await createRestaurants(similarUser, origin, names);
+  await rankRestaurants(similarUser, restaurants);
   await rankRestaurants(user, restaurants.slice(1, 5));
   await openApp({ user });
 
@@ -71,9 +71,9 @@ test("a twin's profile shows where the rankings agree and differ", async ({
   user,
   origin,
 }) => {
-  const twin = await createUser({ nickname: 'mandu_fan' });
-  const restaurants = await createRestaurants(twin, origin, createRestaurantNames(5));
-  await rankRestaurants(twin, [...restaurants.slice(1), restaurants[0]]);
+  const similarUser = await createUser({ nickname: 'mandu_fan' });
+  const restaurants = await createRestaurants(similarUser, origin, createRestaurantNames(5));
+  await rankRestaurants(similarUser, [...restaurants.slice(1), restaurants[0]]);
   await rankRestaurants(user, restaurants);
   await openApp({ user });
   await openTwins(page);

@@ -22,10 +22,10 @@ CREATE TABLE similarities (
 
 CREATE INDEX similarities_other ON similarities (other_id);
 
--- loved_visits returns, for each of the viewer's best ten similar users, the visits that are both
+-- preferred_visits returns, for each of the viewer's best ten similar users, the visits that are both
 -- in that user's top ten and in the upper half of that user's ranking.
 -- +goose StatementBegin
-CREATE FUNCTION loved_visits(viewer_id uuid) RETURNS TABLE (restaurant_id uuid, top_position integer) LANGUAGE sql STABLE AS $$
+CREATE FUNCTION preferred_visits(viewer_id uuid) RETURNS TABLE (restaurant_id uuid, top_position integer) LANGUAGE sql STABLE AS $$
     SELECT visit.restaurant_id, visit.top_position
     FROM (
         SELECT other_id FROM similarities

@@ -36,7 +36,9 @@ func (seeder *seeder) fillModerationQueue(ctx context.Context) error {
 		return areas[subject.areaIndex].neighbourhoodID != "seongsu"
 	})
 	// The most compared restaurants come first, so that each original has more rankers than its duplicate.
-	slices.SortStableFunc(subjects, func(left, right fictionalRestaurant) int { return right.rating.ComparisonCount - left.rating.ComparisonCount })
+	slices.SortStableFunc(subjects, func(left, right fictionalRestaurant) int {
+		return right.rating.ComparisonCount - left.rating.ComparisonCount
+	})
 	if err := seeder.createReportedPosts(ctx, subjects[:3]); err != nil {
 		return err
 	}

@@ -24,7 +24,7 @@ func TestSeed_TestLoginsHaveContentInEveryList(t *testing.T) {
 		require.NoError(t, err)
 		client := server.NewTokenClient(tokens.AccessToken)
 
-		for path, field := range map[string]string{"/feed": "posts", "/twins": "lovedRestaurants", "/favourites": "restaurants", "/blocks": "users"} {
+		for path, field := range map[string]string{"/feed": "posts", "/twins": "preferredRestaurants", "/favourites": "restaurants", "/blocks": "users"} {
 			assert.NotEmpty(t, testserver.Decode[testserver.JSON](client.Get(path))[field], "%s of %s", path, email)
 		}
 		unrankedCount := testserver.QuerySQL[int](server, "SELECT count(*) FROM visits WHERE user_id = ? AND status = 'unranked'", account.ID)

@@ -88,8 +88,8 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		DB: db, Clock: serverClock, Mailer: dependencies.Mailer, CodeStore: dependencies.CodeStore, Users: services.Users,
 		Secret: dependencies.JWTSecret, MaxCodesPerAddress: dependencies.MaxCodesPerAddress,
 	})
-	services.Neighbourhoods = neighbourhood.NewService(neighbourhood.Dependencies{DB: db, Clock: serverClock})
-	services.Dishes = dish.NewService(dish.Dependencies{DB: db, Clock: serverClock})
+	services.Neighbourhoods = neighbourhood.NewService(neighbourhood.Dependencies{DB: db})
+	services.Dishes = dish.NewService(dish.Dependencies{DB: db})
 	services.Similarity = similarity.NewService(similarity.Dependencies{DB: db, Clock: serverClock, Logger: logger, Catalog: restaurantCatalog})
 	services.Feed = feed.NewService(feed.Dependencies{DB: db, Clock: serverClock, Catalog: restaurantCatalog})
 	services.Profiles = profile.NewService(profile.Dependencies{

@@ -6,15 +6,13 @@ import (
 	"github.com/google/uuid"
 
 	"matjjang.app/api/internal/apperror"
-	"matjjang.app/api/internal/clock"
 	"matjjang.app/api/internal/database"
 	"matjjang.app/api/internal/refdata"
 )
 
 // Dependencies are the collaborators of a Service.
 type Dependencies struct {
-	DB    *database.DB
-	Clock clock.Clock
+	DB *database.DB
 }
 
 // Service reads dishes and maintains their tags. Its writes join the caller's transaction.

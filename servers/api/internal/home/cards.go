@@ -14,10 +14,10 @@ import (
 
 // cardBuilder holds what turns a chosen restaurant id into a card.
 type cardBuilder struct {
-	dishes     dish.Table
-	summaries  catalog.Summaries
-	ownByID    map[uuid.UUID]ownRestaurant
-	twinCounts map[uuid.UUID]int
+	dishes            dish.Table
+	summaries         catalog.Summaries
+	ownByID           map[uuid.UUID]ownRestaurant
+	similarUserCounts map[uuid.UUID]int
 }
 
 func (service *Service) fillCards(ctx context.Context, viewerID uuid.UUID, chosen choices, result *Home) error {
@@ -54,7 +54,7 @@ func (service *Service) loadCardBuilder(ctx context.Context, viewerID uuid.UUID,
 	})
 	if viewerID != uuid.Nil && len(recommendedIDs) > 0 {
 		group.Go(func() (err error) {
-			builder.twinCounts, err = service.Similarity.CountLovingTwins(ctx, viewerID, recommendedIDs)
+			builder.similarUserCounts, err = service.Similarity.CountPreferringUsers(ctx, viewerID, recommendedIDs)
 			return err
 		})
 	}
@@ -72,11 +72,11 @@ func (builder cardBuilder) buildRecommendations(page []recommendation.Recommenda
 			continue
 		}
 		cards = append(cards, Recommendation{
-			Dish:           matchedDish.DishSummary,
-			Restaurant:     restaurant,
-			IsWeatherMatch: entry.IsWeatherMatch,
-			ViewerPosition: builder.ownByID[entry.RestaurantID].Position,
-			TwinCount:      builder.twinCounts[entry.RestaurantID],
+			Dish:             matchedDish.DishSummary,
+			Restaurant:       restaurant,
+			IsWeatherMatch:   entry.IsWeatherMatch,
+			ViewerPosition:   builder.ownByID[entry.RestaurantID].Position,
+			SimilarUserCount: builder.similarUserCounts[entry.RestaurantID],
 		})
 	}
 	return cards

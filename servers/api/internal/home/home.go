@@ -54,8 +54,8 @@ type Recommendation struct {
 	Restaurant     catalog.Summary
 	IsWeatherMatch bool
 	// ViewerPosition is nil unless the viewer has ranked the restaurant.
-	ViewerPosition *int
-	TwinCount      int
+	ViewerPosition   *int
+	SimilarUserCount int
 }
 
 // Relation says why a restaurant is one of the viewer's own.

@@ -53,12 +53,12 @@ func toSituation(conditions home.Conditions) openapi.Situation {
 
 func toRecommendation(card home.Recommendation, situation recommendation.Situation) openapi.Recommendation {
 	return openapi.Recommendation{
-		DishID:         card.Dish.ID,
-		Dish:           toDishSummary(card.Dish),
-		Restaurant:     toRestaurantSummary(card.Restaurant),
-		Reason:         toReason(situation, card.IsWeatherMatch),
-		ViewerPosition: card.ViewerPosition,
-		TwinCount:      card.TwinCount,
+		DishID:           card.Dish.ID,
+		Dish:             toDishSummary(card.Dish),
+		Restaurant:       toRestaurantSummary(card.Restaurant),
+		Reason:           toReason(situation, card.IsWeatherMatch),
+		ViewerPosition:   card.ViewerPosition,
+		SimilarUserCount: card.SimilarUserCount,
 	}
 }
 

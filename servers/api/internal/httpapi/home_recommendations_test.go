@@ -119,17 +119,17 @@ func TestGetHome_FindsMatchBehindManyBetterRestaurants(t *testing.T) {
 func TestGetHome_AnnotationsKeepOrder(t *testing.T) {
 	fixture := newHomeFixture(t)
 	baekbanID, bibimbapID := fixture.addRestaurant("Golmok Baekban"), fixture.addRestaurant("Jeonju Bibimbap")
-	twin := fixture.CreateUser()
-	twin.RankRestaurants(baekbanID)
+	similarUser := fixture.CreateUser()
+	similarUser.RankRestaurants(baekbanID)
 	fixture.user.RankRestaurants(bibimbapID)
 	fixture.ExecuteSQL("INSERT INTO similarities (user_id, other_id, score, overlap, rank, computed_at) VALUES (?, ?, 1, 5, 1, now())",
-		fixture.user.UserID, twin.UserID)
+		fixture.user.UserID, similarUser.UserID)
 	fixture.ExecuteSQL("UPDATE restaurants SET ranker_count = 3")
 
 	actual := fixture.getHome("timeBand=lunch").Recommendations
 
 	require.Equal(t, []string{"baekban", "bibimbap"}, listRecommendedDishIDs(actual))
-	assert.Equal(t, 1, actual[0].TwinCount)
+	assert.Equal(t, 1, actual[0].SimilarUserCount)
 	assert.Equal(t, new(1), actual[1].ViewerPosition)
 }
 

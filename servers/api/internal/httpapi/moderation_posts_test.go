@@ -52,11 +52,11 @@ func TestGetModerationQueue_IncludesAuthorWhoBlockedModerator(t *testing.T) {
 func TestHidePost_RemovesPostFromEveryFeed(t *testing.T) {
 	t.Parallel()
 	fixture := newModerationFixture(t)
-	postID, follower, twin := fixture.createReportedPost(), fixture.CreateUser(), fixture.CreateUser()
+	postID, follower, similarUser := fixture.createReportedPost(), fixture.CreateUser(), fixture.CreateUser()
 	fixture.ExecuteSQL("INSERT INTO follows VALUES (?, ?, now())", follower.UserID, fixture.diner.UserID)
-	fixture.ExecuteSQL("INSERT INTO similarities VALUES (?, ?, 0.9, 5, 1, now())", twin.UserID, fixture.diner.UserID)
+	fixture.ExecuteSQL("INSERT INTO similarities VALUES (?, ?, 0.9, 5, 1, now())", similarUser.UserID, fixture.diner.UserID)
 	countPosts := func() (postCounts []int) {
-		for _, viewer := range []*testserver.Client{fixture.diner, follower, twin} {
+		for _, viewer := range []*testserver.Client{fixture.diner, follower, similarUser} {
 			postCounts = append(postCounts, len(testserver.Decode[openapi.PostPage](viewer.Get("/feed")).Posts))
 		}
 		return append(postCounts, len(fixture.listRestaurantPosts(fixture.NewGuest())), len(fixture.getQueue().ReportedPosts))

@@ -27,15 +27,15 @@ func repostVisit(author *testserver.Client, visitPath string) {
 	author.Put(visitPath+"/position", openapi.PositionUpdate{MutationID: uuid.New(), ShouldCreatePost: true}).RequireSuccess()
 }
 
-func TestGetFeed_ListsOwnFollowedAndTwinPostsNewestFirst(t *testing.T) {
+func TestGetFeed_ListsPostsOfSelfFolloweesAndSimilarUsersNewestFirst(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	ids := createSharedRestaurants(server.CreateUser(), 5)
-	viewer, twin, followee := createRankingUser(server, ids...), createRankingUser(server, ids...), server.CreateUser()
+	viewer, similarUser, followee := createRankingUser(server, ids...), createRankingUser(server, ids...), server.CreateUser()
 	followUser(viewer, followee)
 	recomputeSimilarity(t, server)
 	var expected []uuid.UUID
-	for _, author := range []*testserver.Client{twin, viewer, followee} {
+	for _, author := range []*testserver.Client{similarUser, viewer, followee} {
 		server.Clock.Advance(time.Minute)
 		expected = slices.Insert(expected, 0, createAuthorPost(author))
 	}

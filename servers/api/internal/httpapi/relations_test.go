@@ -90,11 +90,11 @@ func TestListFollows_PagesWithoutGapOrRepeat(t *testing.T) {
 	assert.ElementsMatch(t, expected, slices.Concat(listUserIDs(firstPage), listUserIDs(lastPage)))
 }
 
-func TestListFollowSuggestions_ListsTwinsThenUnfollowedAuthors(t *testing.T) {
+func TestListFollowSuggestions_ListsSimilarUsersThenUnfollowedAuthors(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	ids := createSharedRestaurants(server.CreateUser(), 5)
-	viewer, twin := createRankingUser(server, ids...), createRankingUser(server, ids...)
+	viewer, similarUser := createRankingUser(server, ids...), createRankingUser(server, ids...)
 	author, followee := server.CreateUser(), server.CreateUser()
 	for _, client := range []*testserver.Client{viewer, author, followee} {
 		createAuthorPost(client)
@@ -104,7 +104,7 @@ func TestListFollowSuggestions_ListsTwinsThenUnfollowedAuthors(t *testing.T) {
 
 	actual := testserver.Decode[openapi.UserPage](viewer.Get("/follow-suggestions"))
 
-	assert.Equal(t, []uuid.UUID{twin.UserID, author.UserID}, listUserIDs(actual))
+	assert.Equal(t, []uuid.UUID{similarUser.UserID, author.UserID}, listUserIDs(actual))
 }
 
 func TestBlockUser_EndsFollowsInBothDirections(t *testing.T) {

@@ -32,17 +32,17 @@ func (h handlers) GetRestaurant(ctx context.Context, request openapi.GetRestaura
 		return nil, err
 	}
 	return openapi.GetRestaurant200JSONResponse{
-		ID:                 detail.Summary.ID,
-		Summary:            toRestaurantSummary(detail.Summary),
-		Elo:                detail.Statistics.Elo,
-		ComparisonCount:    detail.Statistics.ComparisonCount,
-		RankerCount:        detail.Summary.RankerCount,
-		MissingRankerCount: detail.CountMissingRankers(),
-		CategoryRank:       detail.Statistics.CategoryRank,
-		IsFavourite:        detail.Statistics.IsFavourite,
-		DishTags:           mapSlice(detail.DishTags, toDishTag),
-		TwinRankings:       mapSlice(detail.TwinRankings, toTwinRanking),
-		PostCount:          detail.PostCount,
+		ID:                  detail.Summary.ID,
+		Summary:             toRestaurantSummary(detail.Summary),
+		Elo:                 detail.Statistics.Elo,
+		ComparisonCount:     detail.Statistics.ComparisonCount,
+		RankerCount:         detail.Summary.RankerCount,
+		MissingRankerCount:  detail.CountMissingRankers(),
+		CategoryRank:        detail.Statistics.CategoryRank,
+		IsFavourite:         detail.Statistics.IsFavourite,
+		DishTags:            mapSlice(detail.DishTags, toDishTag),
+		SimilarUserRankings: mapSlice(detail.SimilarUserRankings, toSimilarUserRanking),
+		PostCount:           detail.PostCount,
 	}, nil
 }
 
@@ -59,6 +59,6 @@ func toDishTag(tag dish.Tag) openapi.DishTag {
 	return openapi.DishTag{Dish: toDishSummary(tag.Dish), Count: tag.Count}
 }
 
-func toTwinRanking(ranking similarity.TwinRanking) openapi.TwinRanking {
-	return openapi.TwinRanking{User: toUserSummary(ranking.User), Score: ranking.Score, Overlap: ranking.Overlap, Position: ranking.Position}
+func toSimilarUserRanking(ranking similarity.SimilarUserRanking) openapi.SimilarUserRanking {
+	return openapi.SimilarUserRanking{User: toUserSummary(ranking.User), Score: ranking.Score, Overlap: ranking.Overlap, Position: ranking.Position}
 }

@@ -18,8 +18,8 @@ func processSimilarityJobs(t *testing.T, server *testserver.Server) {
 	require.NoError(t, server.Services.Similarity.ProcessJobs(t.Context()))
 }
 
-// createComputedTwins returns a viewer whose stored match has score 1, with the viewer's restaurant and visit ids.
-func createComputedTwins(t *testing.T, server *testserver.Server) (viewer *testserver.Client, restaurantIDs, visitIDs []uuid.UUID) {
+// createSimilarUsers returns a viewer whose stored match has score 1, with the viewer's restaurant and visit ids.
+func createSimilarUsers(t *testing.T, server *testserver.Server) (viewer *testserver.Client, restaurantIDs, visitIDs []uuid.UUID) {
 	t.Helper()
 	viewer = server.CreateUser()
 	restaurantIDs = createSharedRestaurants(viewer, 5)
@@ -39,54 +39,54 @@ func moveVisitToTop(client *testserver.Client, visitID uuid.UUID) {
 	client.Put("/visits/"+visitID.String()+"/position", openapi.PositionUpdate{MutationID: uuid.New()}).RequireSuccess()
 }
 
-func TestProcessJobs_ComputesTwinsAtFifthRankedRestaurant(t *testing.T) {
+func TestProcessJobs_ComputesSimilarityAtFifthRankedRestaurant(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
 	ids := createSharedRestaurants(server.CreateUser(), 5)
-	twin := createRankingUser(server, ids...)
+	similarUser := createRankingUser(server, ids...)
 	viewer := createRankingUser(server, ids...)
-	require.Empty(t, listTwinIDs(viewer), "the request itself computes nothing")
+	require.Empty(t, listSimilarUserIDs(viewer), "the request itself computes nothing")
 
 	processSimilarityJobs(t, server)
 
-	assert.Equal(t, []uuid.UUID{twin.UserID}, listTwinIDs(viewer))
+	assert.Equal(t, []uuid.UUID{similarUser.UserID}, listSimilarUserIDs(viewer))
 }
 
 func TestProcessJobs_KeepsScoreAfterFourComparisons(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	viewer, restaurantIDs, visitIDs := createComputedTwins(t, server)
+	viewer, restaurantIDs, visitIDs := createSimilarUsers(t, server)
 
 	repeatComparison(viewer, restaurantIDs[1], restaurantIDs[0], 4)
 	moveVisitToTop(viewer, visitIDs[1])
 	processSimilarityJobs(t, server)
 
-	assert.Equal(t, 1.0, fetchTwins(viewer).Twins[0].Score)
+	assert.Equal(t, 1.0, fetchSimilarityOverview(viewer).SimilarUsers[0].Score)
 }
 
 func TestProcessJobs_RecomputesAfterFiveComparisons(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	viewer, restaurantIDs, visitIDs := createComputedTwins(t, server)
+	viewer, restaurantIDs, visitIDs := createSimilarUsers(t, server)
 	moveVisitToTop(viewer, visitIDs[1])
 
 	repeatComparison(viewer, restaurantIDs[1], restaurantIDs[0], 5)
 	processSimilarityJobs(t, server)
 
-	assert.Equal(t, 0.9, fetchTwins(viewer).Twins[0].Score)
+	assert.Equal(t, 0.9, fetchSimilarityOverview(viewer).SimilarUsers[0].Score)
 }
 
 func TestProcessJobs_IncludesPositionThatArrivesAfterItsComparisons(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	viewer, restaurantIDs, visitIDs := createComputedTwins(t, server)
+	viewer, restaurantIDs, visitIDs := createSimilarUsers(t, server)
 	repeatComparison(viewer, restaurantIDs[1], restaurantIDs[0], 5)
 	processSimilarityJobs(t, server)
 
 	moveVisitToTop(viewer, visitIDs[1])
 	processSimilarityJobs(t, server)
 
-	assert.Equal(t, 0.9, fetchTwins(viewer).Twins[0].Score)
+	assert.Equal(t, 0.9, fetchSimilarityOverview(viewer).SimilarUsers[0].Score)
 }
 
 func TestProcessJobs_KeepsJobAfterFailure(t *testing.T) {
@@ -101,7 +101,7 @@ func TestProcessJobs_KeepsJobAfterFailure(t *testing.T) {
 	server.ExecuteSQL("ALTER TABLE similarities DROP CONSTRAINT always_fails")
 	processSimilarityJobs(t, server)
 
-	assert.Len(t, listTwinIDs(viewer), 1)
+	assert.Len(t, listSimilarUserIDs(viewer), 1)
 }
 
 func TestProcessJobs_RunsBesideSecondReplicaAndNightlyJob(t *testing.T) {
@@ -126,7 +126,7 @@ func TestProcessJobs_RunsBesideSecondReplicaAndNightlyJob(t *testing.T) {
 func TestRecomputeAll_RemovesMatchThatNoLongerQualifies(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	viewer, _, visitIDs := createComputedTwins(t, server)
+	viewer, _, visitIDs := createSimilarUsers(t, server)
 	viewer.Delete("/visits/" + visitIDs[0].String()).RequireSuccess()
 
 	recomputeSimilarity(t, server)
@@ -137,12 +137,12 @@ func TestRecomputeAll_RemovesMatchThatNoLongerQualifies(t *testing.T) {
 func TestRecomputeAll_KeepsNewerResultOfWorker(t *testing.T) {
 	t.Parallel()
 	server := testserver.New(t)
-	viewer, _, _ := createComputedTwins(t, server)
+	viewer, _, _ := createSimilarUsers(t, server)
 	server.ExecuteSQL("UPDATE similarities SET score = 0.7, computed_at = ?", testserver.StartTime.Add(time.Minute))
 
 	recomputeSimilarity(t, server)
 
-	assert.Equal(t, 0.7, fetchTwins(viewer).Twins[0].Score)
+	assert.Equal(t, 0.7, fetchSimilarityOverview(viewer).SimilarUsers[0].Score)
 }
 
 func TestRecomputeAll_CoversEveryBatchAndKeepsFiftyMatchesEach(t *testing.T) {

@@ -43,8 +43,8 @@ func blockUser(blocker, blocked *testserver.Client) {
 	blocker.Put("/blocks/"+blocked.UserID.String(), nil).RequireSuccess()
 }
 
-func fetchTwins(viewer *testserver.Client) openapi.Twins {
-	return testserver.Decode[openapi.Twins](viewer.Get("/twins"))
+func fetchSimilarityOverview(viewer *testserver.Client) openapi.SimilarityOverview {
+	return testserver.Decode[openapi.SimilarityOverview](viewer.Get("/twins"))
 }
 
 func fetchProfile(viewer, subject *testserver.Client) openapi.Profile {
@@ -67,8 +67,8 @@ func listPostIDs(posts []openapi.Post) []uuid.UUID {
 	return collectIDs(posts, func(post openapi.Post) uuid.UUID { return post.ID })
 }
 
-func listTwinIDs(viewer *testserver.Client) []uuid.UUID {
-	return collectIDs(fetchTwins(viewer).Twins, func(twin openapi.Twin) uuid.UUID { return twin.User.ID })
+func listSimilarUserIDs(viewer *testserver.Client) []uuid.UUID {
+	return collectIDs(fetchSimilarityOverview(viewer).SimilarUsers, func(similarUser openapi.SimilarUser) uuid.UUID { return similarUser.User.ID })
 }
 
 func listUserIDs(page openapi.UserPage) []uuid.UUID {

@@ -13,15 +13,15 @@ func (h handlers) GetTwins(ctx context.Context, _ openapi.GetTwinsRequestObject)
 		return nil, err
 	}
 	return openapi.GetTwins200JSONResponse{
-		RankedCount:         overview.RankedCount,
-		RequiredRankedCount: similarity.MinOverlap,
-		Twins:               mapSlice(overview.SimilarUsers, toTwin),
-		LovedRestaurants:    mapSlice(overview.LovedRestaurants, toLovedRestaurant),
+		RankedCount:          overview.RankedCount,
+		RequiredRankedCount:  similarity.MinOverlap,
+		SimilarUsers:         mapSlice(overview.SimilarUsers, toSimilarUser),
+		PreferredRestaurants: mapSlice(overview.PreferredRestaurants, toPreferredRestaurant),
 	}, nil
 }
 
-func toTwin(similarUser similarity.SimilarUser) openapi.Twin {
-	return openapi.Twin{
+func toSimilarUser(similarUser similarity.SimilarUser) openapi.SimilarUser {
+	return openapi.SimilarUser{
 		User:              toUserSummary(similarUser.User),
 		Score:             similarUser.Score,
 		Overlap:           similarUser.Overlap,
@@ -30,6 +30,6 @@ func toTwin(similarUser similarity.SimilarUser) openapi.Twin {
 	}
 }
 
-func toLovedRestaurant(loved similarity.LovedRestaurant) openapi.LovedRestaurant {
-	return openapi.LovedRestaurant{Restaurant: toRestaurantSummary(loved.Restaurant), TwinCount: loved.TwinCount}
+func toPreferredRestaurant(preferred similarity.PreferredRestaurant) openapi.PreferredRestaurant {
+	return openapi.PreferredRestaurant{Restaurant: toRestaurantSummary(preferred.Restaurant), SimilarUserCount: preferred.SimilarUserCount}
 }

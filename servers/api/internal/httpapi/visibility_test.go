@@ -95,7 +95,7 @@ func TestHiddenUser_LeavesCountsAndPictures(t *testing.T) {
 		ownProfile := fetchProfile(scenario.viewer, scenario.viewer)
 		assert.Equal(t, []int{0, 0}, []int{ownProfile.FollowerCount, ownProfile.FollowingCount})
 		assert.Zero(t, testserver.Decode[openapi.RestaurantDetail](scenario.viewer.Get(scenario.restaurantPath)).PostCount)
-		assert.Empty(t, fetchTwins(scenario.viewer).LovedRestaurants)
+		assert.Empty(t, fetchSimilarityOverview(scenario.viewer).PreferredRestaurants)
 		assert.Empty(t, scenario.findPaths([]string{scenario.restaurantPath}, scenario.photoURL))
 	})
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"matjjang.app/api/internal/apperror"
-	"matjjang.app/api/internal/clock"
 	"matjjang.app/api/internal/database"
 	"matjjang.app/api/internal/geo"
 	"matjjang.app/api/internal/searchtext"
@@ -14,8 +13,7 @@ const maxListedCount = 400
 
 // Dependencies are the collaborators of Service.
 type Dependencies struct {
-	DB    *database.DB
-	Clock clock.Clock
+	DB *database.DB
 }
 
 // Service reads and assigns neighbourhoods.

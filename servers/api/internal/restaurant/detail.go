@@ -12,11 +12,11 @@ import (
 
 // Detail is a restaurant as one viewer sees it on its own screen.
 type Detail struct {
-	Summary      catalog.Summary
-	Statistics   Statistics
-	DishTags     []dish.Tag
-	TwinRankings []similarity.TwinRanking
-	PostCount    int
+	Summary             catalog.Summary
+	Statistics          Statistics
+	DishTags            []dish.Tag
+	SimilarUserRankings []similarity.SimilarUserRanking
+	PostCount           int
 }
 
 // Statistics are the values of a Detail that a Summary lacks.
@@ -55,7 +55,7 @@ func (service *Service) GetDetail(ctx context.Context, viewerID, requestedID uui
 	if detail.DishTags, err = service.listVisibleTags(ctx, summary); err != nil {
 		return Detail{}, err
 	}
-	if detail.TwinRankings, err = service.Similarity.ListTwinRankings(ctx, viewerID, restaurantID); err != nil {
+	if detail.SimilarUserRankings, err = service.Similarity.ListSimilarUserRankings(ctx, viewerID, restaurantID); err != nil {
 		return Detail{}, err
 	}
 	if detail.PostCount, err = service.Feed.CountRestaurantPosts(ctx, viewerID, restaurantID); err != nil {

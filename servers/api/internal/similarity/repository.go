@@ -41,37 +41,37 @@ func (repository repository) listSimilarUsers(ctx context.Context, viewerID uuid
 	return similarUsers, nil
 }
 
-func (repository repository) listLovedRestaurants(ctx context.Context, viewerID uuid.UUID, limit int) ([]LovedRestaurant, error) {
-	var lovedRestaurants []LovedRestaurant
+func (repository repository) listPreferredRestaurants(ctx context.Context, viewerID uuid.UUID, limit int) ([]PreferredRestaurant, error) {
+	var preferredRestaurants []PreferredRestaurant
 	err := repository.db.Session(ctx).Raw(`
-		SELECT loved.restaurant_id, count(*) AS twin_count
-		FROM loved_visits(@viewerID) loved
-		JOIN restaurants restaurant ON restaurant.id = loved.restaurant_id
+		SELECT preferred.restaurant_id, count(*) AS similar_user_count
+		FROM preferred_visits(@viewerID) preferred
+		JOIN restaurants restaurant ON restaurant.id = preferred.restaurant_id
 		WHERE NOT restaurant.is_closed AND NOT EXISTS (
-			SELECT FROM visits WHERE user_id = @viewerID AND restaurant_id = loved.restaurant_id AND status <> 'removed'
+			SELECT FROM visits WHERE user_id = @viewerID AND restaurant_id = preferred.restaurant_id AND status <> 'removed'
 		)
-		GROUP BY loved.restaurant_id
-		ORDER BY twin_count DESC, sum(loved.top_position), loved.restaurant_id
-		LIMIT @limit`, map[string]any{"viewerID": viewerID, "limit": limit}).Find(&lovedRestaurants).Error
+		GROUP BY preferred.restaurant_id
+		ORDER BY similar_user_count DESC, sum(preferred.top_position), preferred.restaurant_id
+		LIMIT @limit`, map[string]any{"viewerID": viewerID, "limit": limit}).Find(&preferredRestaurants).Error
 	if err != nil {
-		return nil, fmt.Errorf("list loved restaurants of user %s: %w", viewerID, err)
+		return nil, fmt.Errorf("list preferred restaurants of user %s: %w", viewerID, err)
 	}
-	return lovedRestaurants, nil
+	return preferredRestaurants, nil
 }
 
-func (repository repository) countLovingTwins(ctx context.Context, viewerID uuid.UUID, restaurantIDs []uuid.UUID) ([]LovedRestaurant, error) {
-	var lovedRestaurants []LovedRestaurant
+func (repository repository) countPreferringUsers(ctx context.Context, viewerID uuid.UUID, restaurantIDs []uuid.UUID) ([]PreferredRestaurant, error) {
+	var preferredRestaurants []PreferredRestaurant
 	err := repository.db.Session(ctx).Raw(`
-		SELECT restaurant_id, count(*) AS twin_count FROM loved_visits(?) WHERE restaurant_id = ANY(?) GROUP BY restaurant_id`,
-		viewerID, pq.Array(restaurantIDs)).Find(&lovedRestaurants).Error
+		SELECT restaurant_id, count(*) AS similar_user_count FROM preferred_visits(?) WHERE restaurant_id = ANY(?) GROUP BY restaurant_id`,
+		viewerID, pq.Array(restaurantIDs)).Find(&preferredRestaurants).Error
 	if err != nil {
-		return nil, fmt.Errorf("count loving similar users of user %s: %w", viewerID, err)
+		return nil, fmt.Errorf("count preferring similar users of user %s: %w", viewerID, err)
 	}
-	return lovedRestaurants, nil
+	return preferredRestaurants, nil
 }
 
-func (repository repository) listTwinRankings(ctx context.Context, viewerID, restaurantID uuid.UUID) ([]TwinRanking, error) {
-	var rankings []TwinRanking
+func (repository repository) listSimilarUserRankings(ctx context.Context, viewerID, restaurantID uuid.UUID) ([]SimilarUserRanking, error) {
+	var rankings []SimilarUserRanking
 	// LIMIT 1 keeps the lookup per similar user. A plain join may scan every visit of a popular restaurant.
 	err := repository.db.Session(ctx).Raw(`
 		SELECT other.id AS user_id, other.nickname AS user_nickname, other.avatar_url AS user_avatar_url,

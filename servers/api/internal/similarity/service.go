@@ -12,7 +12,7 @@ import (
 	"matjjang.app/api/internal/user"
 )
 
-const maxLovedRestaurantCount = 10
+const maxPreferredRestaurantCount = 10
 
 // Dependencies are the collaborators of Service.
 type Dependencies struct {
@@ -42,26 +42,26 @@ type SimilarUser struct {
 	IsFollowing       bool
 }
 
-// TwinRanking is the position that a similar user gave a restaurant.
-type TwinRanking struct {
+// SimilarUserRanking is the position that a similar user gave a restaurant.
+type SimilarUserRanking struct {
 	User     user.Summary `gorm:"embedded;embeddedPrefix:user_"`
 	Score    float64
 	Overlap  int
 	Position int
 }
 
-// LovedRestaurant is a restaurant near the top of TwinCount similar users' rankings.
-type LovedRestaurant struct {
-	RestaurantID uuid.UUID
-	Restaurant   catalog.Summary `gorm:"-"`
-	TwinCount    int
+// PreferredRestaurant is a restaurant near the top of SimilarUserCount similar users' rankings.
+type PreferredRestaurant struct {
+	RestaurantID     uuid.UUID
+	Restaurant       catalog.Summary `gorm:"-"`
+	SimilarUserCount int
 }
 
 // Overview is the response of GET /twins. Its lists are empty while RankedCount is below MinOverlap.
 type Overview struct {
-	RankedCount      int
-	SimilarUsers     []SimilarUser
-	LovedRestaurants []LovedRestaurant
+	RankedCount          int
+	SimilarUsers         []SimilarUser
+	PreferredRestaurants []PreferredRestaurant
 }
 
 // GetOverview returns the viewer's similar users, best first, and the restaurants that they love.
@@ -74,54 +74,54 @@ func (service *Service) GetOverview(ctx context.Context, viewerID uuid.UUID) (Ov
 	if err != nil {
 		return Overview{}, err
 	}
-	lovedRestaurants, err := service.ListLovedRestaurants(ctx, viewerID)
+	preferredRestaurants, err := service.ListPreferredRestaurants(ctx, viewerID)
 	if err != nil {
 		return Overview{}, err
 	}
-	return Overview{RankedCount: rankedCount, SimilarUsers: similarUsers, LovedRestaurants: lovedRestaurants}, nil
+	return Overview{RankedCount: rankedCount, SimilarUsers: similarUsers, PreferredRestaurants: preferredRestaurants}, nil
 }
 
-// ListLovedRestaurants returns open restaurants that the best similar users love and the viewer has not visited.
-func (service *Service) ListLovedRestaurants(ctx context.Context, viewerID uuid.UUID) ([]LovedRestaurant, error) {
-	lovedRestaurants, err := service.repository.listLovedRestaurants(ctx, viewerID, maxLovedRestaurantCount)
+// ListPreferredRestaurants returns open restaurants that the best similar users love and the viewer has not visited.
+func (service *Service) ListPreferredRestaurants(ctx context.Context, viewerID uuid.UUID) ([]PreferredRestaurant, error) {
+	preferredRestaurants, err := service.repository.listPreferredRestaurants(ctx, viewerID, maxPreferredRestaurantCount)
 	if err != nil {
 		return nil, err
 	}
-	restaurantIDs := make([]uuid.UUID, len(lovedRestaurants))
-	for index, loved := range lovedRestaurants {
-		restaurantIDs[index] = loved.RestaurantID
+	restaurantIDs := make([]uuid.UUID, len(preferredRestaurants))
+	for index, preferred := range preferredRestaurants {
+		restaurantIDs[index] = preferred.RestaurantID
 	}
 	summaries, err := service.Catalog.LoadRankedSummaries(ctx, viewerID, restaurantIDs)
 	if err != nil {
 		return nil, err
 	}
 	for index, restaurantID := range restaurantIDs {
-		lovedRestaurants[index].Restaurant = summaries[restaurantID]
+		preferredRestaurants[index].Restaurant = summaries[restaurantID]
 	}
-	return lovedRestaurants, nil
+	return preferredRestaurants, nil
 }
 
-// ListTwinRankings returns the viewer's similar users who ranked a restaurant, best match first.
-func (service *Service) ListTwinRankings(ctx context.Context, viewerID, restaurantID uuid.UUID) ([]TwinRanking, error) {
+// ListSimilarUserRankings returns the viewer's similar users who ranked a restaurant, best match first.
+func (service *Service) ListSimilarUserRankings(ctx context.Context, viewerID, restaurantID uuid.UUID) ([]SimilarUserRanking, error) {
 	if viewerID == uuid.Nil {
 		return nil, nil
 	}
-	return service.repository.listTwinRankings(ctx, viewerID, restaurantID)
+	return service.repository.listSimilarUserRankings(ctx, viewerID, restaurantID)
 }
 
-// CountLovingTwins returns, by restaurant, how many of the viewer's best similar users love it.
+// CountPreferringUsers returns, by restaurant, how many of the viewer's best similar users love it.
 // A restaurant that none loves has no entry.
-func (service *Service) CountLovingTwins(ctx context.Context, viewerID uuid.UUID, restaurantIDs []uuid.UUID) (map[uuid.UUID]int, error) {
-	twinCounts := map[uuid.UUID]int{}
+func (service *Service) CountPreferringUsers(ctx context.Context, viewerID uuid.UUID, restaurantIDs []uuid.UUID) (map[uuid.UUID]int, error) {
+	similarUserCounts := map[uuid.UUID]int{}
 	if viewerID == uuid.Nil || len(restaurantIDs) == 0 {
-		return twinCounts, nil
+		return similarUserCounts, nil
 	}
-	lovedRestaurants, err := service.repository.countLovingTwins(ctx, viewerID, restaurantIDs)
+	preferredRestaurants, err := service.repository.countPreferringUsers(ctx, viewerID, restaurantIDs)
 	if err != nil {
 		return nil, err
 	}
-	for _, loved := range lovedRestaurants {
-		twinCounts[loved.RestaurantID] = loved.TwinCount
+	for _, preferred := range preferredRestaurants {
+		similarUserCounts[preferred.RestaurantID] = preferred.SimilarUserCount
 	}
-	return twinCounts, nil
+	return similarUserCounts, nil
 }

@@ -51,7 +51,7 @@ function createHome(situation = LUNCH): Home {
         dish: { id: 'kalguksu', name: { en: 'Kalguksu', ko: '칼국수' }, category: 'noodles' },
         restaurant: RESTAURANT,
         reason: { timeBand: situation.timeBand },
-        twinCount: 2,
+        similarUserCount: 2,
       },
     ],
     otherRecommendations: [],

@@ -36,13 +36,13 @@ export function formatReason(reason: Reason, situation: Situation, t: TFunction<
 }
 
 function formatAnnotation(
-  { viewerPosition, twinCount }: Recommendation,
+  { viewerPosition, similarUserCount }: Recommendation,
   t: TFunction<'home'>,
 ): string | undefined {
   if (viewerPosition !== undefined) {
     return t('recommendations.viewerPosition', { position: viewerPosition });
   }
-  return twinCount > 0 ? t('recommendations.twins', { count: twinCount }) : undefined;
+  return similarUserCount > 0 ? t('recommendations.twins', { count: similarUserCount }) : undefined;
 }
 
 export function buildCommunityCard(

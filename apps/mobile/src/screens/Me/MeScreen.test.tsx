@@ -13,10 +13,15 @@ async function openMe() {
 }
 
 it("shows a twin's match and shared count", async () => {
-  const twins = [{ user: OTHER_USER, score: 0.923, overlap: 14, isFollowing: false }];
+  const similarUsers = [{ user: OTHER_USER, score: 0.923, overlap: 14, isFollowing: false }];
   mockServer
     .onGet('/twins')
-    .reply(200, { rankedCount: 20, requiredRankedCount: 5, twins, lovedRestaurants: [] });
+    .reply(200, {
+      rankedCount: 20,
+      requiredRankedCount: 5,
+      similarUsers,
+      preferredRestaurants: [],
+    });
 
   await openMe();
 

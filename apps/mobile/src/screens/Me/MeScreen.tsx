@@ -17,9 +17,9 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useAuth } from '../../contexts/AuthContext';
 import { useProfile } from '../../hooks/useProfile';
-import { useTwins } from '../../hooks/useTwins';
+import { useSimilarUsers } from '../../hooks/useSimilarUsers';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { TwinSection } from './TwinSection';
+import { SimilarUserSection } from './SimilarUserSection';
 
 export function MeScreen(): ReactElement {
   const { t } = useTranslation('social');
@@ -55,8 +55,8 @@ export function MeScreen(): ReactElement {
 
 function OwnProfile({ userId }: { userId: string }) {
   const { data: profile, error, isFetching, refetch } = useProfile(userId);
-  const twinsQuery = useTwins();
-  const refresh = () => Promise.all([refetch(), twinsQuery.refetch()]);
+  const similarUsersQuery = useSimilarUsers();
+  const refresh = () => Promise.all([refetch(), similarUsersQuery.refetch()]);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
@@ -72,7 +72,7 @@ function OwnProfile({ userId }: { userId: string }) {
     <ScreenScrollView ref={scrollRef} onRefresh={refresh}>
       <ProfileCard profile={profile} />
       <BadgeSection profile={profile} />
-      <TwinSection query={twinsQuery} />
+      <SimilarUserSection query={similarUsersQuery} />
       <TopRestaurantSection profile={profile} />
     </ScreenScrollView>
   );

@@ -17,7 +17,7 @@ import { LocationSection } from './LocationSection';
 import { OwnVisitCard } from './OwnVisitCard';
 import { ReportProblem } from './ReportProblem';
 import { RestaurantPosts } from './RestaurantPosts';
-import { TwinRankings } from './TwinRankings';
+import { SimilarUserRankings } from './SimilarUserRankings';
 
 const RECENT_POST_COUNT = 2;
 
@@ -32,7 +32,7 @@ export function OverviewTab({ restaurant, detail, onSeeAllPosts }: OverviewTabPr
   const navigation = useRootNavigation();
   const { account } = useAuth();
   const localizeName = useLocalizedName();
-  const { dishTags = [], twinRankings = [], postCount = 0 } = detail ?? {};
+  const { dishTags = [], similarUserRankings = [], postCount = 0 } = detail ?? {};
   const seeAllAction = { label: t('common:actions.seeAll'), onPress: onSeeAllPosts };
 
   return (
@@ -51,7 +51,7 @@ export function OverviewTab({ restaurant, detail, onSeeAllPosts }: OverviewTabPr
       )}
       <View style={styles.sections}>
         <OwnVisitCard restaurantId={restaurant.id} />
-        <TwinRankings rankings={twinRankings} />
+        <SimilarUserRankings rankings={similarUserRankings} />
         <LocationSection restaurant={restaurant} />
         {postCount > 0 && (
           <>

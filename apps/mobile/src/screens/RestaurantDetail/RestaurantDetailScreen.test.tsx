@@ -20,7 +20,7 @@ const detail: RestaurantDetail = {
   missingRankerCount: 0,
   dishTags: [],
   isFavourite: false,
-  twinRankings: [],
+  similarUserRankings: [],
   postCount: 0,
 };
 

@@ -9,11 +9,11 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { StackHeader } from '../../components/StackHeader';
-import { TwinRow } from '../../components/TwinRow';
-import { TwinsEmptyState } from '../../components/TwinsEmptyState';
+import { SimilarUserRow } from '../../components/SimilarUserRow';
+import { SimilarUsersEmptyState } from '../../components/SimilarUsersEmptyState';
 import { useAuth } from '../../contexts/AuthContext';
-import { useTwins } from '../../hooks/useTwins';
-import { LovedRestaurantSection } from './LovedRestaurantSection';
+import { useSimilarUsers } from '../../hooks/useSimilarUsers';
+import { PreferredRestaurantSection } from './PreferredRestaurantSection';
 import { TwinsSkeleton } from './TwinsSkeleton';
 
 export function TwinsScreen(): ReactElement {
@@ -22,14 +22,14 @@ export function TwinsScreen(): ReactElement {
 
   return (
     <Screen header={<StackHeader title={t('twins.title')} />}>
-      {isSignedIn ? <TwinList /> : <GuestState feature="profile" />}
+      {isSignedIn ? <SimilarUserList /> : <GuestState feature="profile" />}
     </Screen>
   );
 }
 
-function TwinList() {
+function SimilarUserList() {
   const { t } = useTranslation('social');
-  const { data, error, isFetching, refetch } = useTwins();
+  const { data, error, isFetching, refetch } = useSimilarUsers();
 
   if (!data) {
     return error ? (
@@ -39,21 +39,21 @@ function TwinList() {
     );
   }
 
-  if (data.twins.length === 0) {
+  if (data.similarUsers.length === 0) {
     return (
       <ScreenScrollView onRefresh={refetch} contentContainerStyle={styles.emptyContent}>
-        <TwinsEmptyState twins={data} layout="list" />
+        <SimilarUsersEmptyState overview={data} layout="list" />
       </ScreenScrollView>
     );
   }
 
   return (
     <ScreenScrollView onRefresh={refetch}>
-      <LovedRestaurantSection lovedRestaurants={data.lovedRestaurants} />
+      <PreferredRestaurantSection preferredRestaurants={data.preferredRestaurants} />
       <SectionHeader title={t('twins.matches')} subtitle={t('twins.matchesSubtitle')} />
       <DividedRows>
-        {data.twins.map((twin) => (
-          <TwinRow key={twin.user.id} twin={twin} />
+        {data.similarUsers.map((similarUser) => (
+          <SimilarUserRow key={similarUser.user.id} similarUser={similarUser} />
         ))}
       </DividedRows>
     </ScreenScrollView>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useRootNavigation } from '../navigation/useRootNavigation';
-import type { Twins } from '../services/apiTypes';
+import type { SimilarityOverview } from '../services/apiTypes';
 import { illustrations } from '../theme/artwork';
 import { spacing } from '../theme/layout';
 import { Button } from './Button';
@@ -11,16 +11,19 @@ import { EmptyState } from './EmptyState';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
-interface TwinsEmptyStateProps {
-  twins: Twins;
+interface SimilarUsersEmptyStateProps {
+  overview: SimilarityOverview;
   layout: 'list' | 'compact';
 }
 
 /** Says why there are no twins: too few ranked restaurants, or no user who shares enough of them. */
-export function TwinsEmptyState({ twins, layout }: TwinsEmptyStateProps): ReactElement {
+export function SimilarUsersEmptyState({
+  overview,
+  layout,
+}: SimilarUsersEmptyStateProps): ReactElement {
   const { t } = useTranslation('social');
   const navigation = useRootNavigation();
-  const { rankedCount, requiredRankedCount: requiredCount } = twins;
+  const { rankedCount, requiredRankedCount: requiredCount } = overview;
   const isCompact = layout === 'compact';
   const action = { label: t('twins.rankRestaurant'), onPress: () => navigation.navigate('Search') };
 

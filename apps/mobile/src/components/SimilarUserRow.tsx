@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRootNavigation } from '../navigation/useRootNavigation';
-import type { Twin } from '../services/apiTypes';
+import type { SimilarUser } from '../services/apiTypes';
 import { formatPercentage } from '../utils/percentage';
 import { Avatar } from './Avatar';
 import { RankRow } from './RankRow';
 
-export function TwinRow({ twin }: { twin: Twin }): ReactElement {
+export function SimilarUserRow({ similarUser }: { similarUser: SimilarUser }): ReactElement {
   const { t } = useTranslation('social');
   const navigation = useRootNavigation();
-  const { user, score, overlap, topRestaurantName } = twin;
+  const { user, score, overlap, topRestaurantName } = similarUser;
 
   return (
     <RankRow

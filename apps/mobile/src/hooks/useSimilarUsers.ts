@@ -4,21 +4,25 @@ import { useEffect, useRef } from 'react';
 
 import { useAuth } from '../contexts/AuthContext';
 import { api } from '../services/api';
-import type { Twins } from '../services/apiTypes';
+import type { SimilarityOverview } from '../services/apiTypes';
 import { queryKeys } from '../services/queryKeys';
 
 const POLL_INTERVAL_MS = 5_000;
 const POLL_DURATION_MS = 60_000;
 
-function isAwaitingTwins({ rankedCount, requiredRankedCount, twins }: Twins): boolean {
-  return rankedCount >= requiredRankedCount && twins.length === 0;
+function isAwaitingSimilarUsers({
+  rankedCount,
+  requiredRankedCount,
+  similarUsers,
+}: SimilarityOverview): boolean {
+  return rankedCount >= requiredRankedCount && similarUsers.length === 0;
 }
 
 /**
  * The server computes twins shortly after a ranking changes, so a screen without any polls for
  * POLL_DURATION_MS after it gains focus.
  */
-export function useTwins(): UseQueryResult<Twins> {
+export function useSimilarUsers(): UseQueryResult<SimilarityOverview> {
   const { isSignedIn } = useAuth();
   const isFocused = useIsFocused();
   const pollDeadline = useRef(0);
@@ -32,7 +36,7 @@ export function useTwins(): UseQueryResult<Twins> {
     queryFn: ({ signal }) => api.get('/twins', { signal }),
     enabled: isSignedIn && isFocused,
     refetchInterval: ({ state }) =>
-      state.data && isAwaitingTwins(state.data) && Date.now() < pollDeadline.current
+      state.data && isAwaitingSimilarUsers(state.data) && Date.now() < pollDeadline.current
         ? POLL_INTERVAL_MS
         : false,
   });

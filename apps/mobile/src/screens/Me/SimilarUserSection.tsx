@@ -7,14 +7,18 @@ import { DividedRows } from '../../components/DividedRows';
 import { ErrorState } from '../../components/ErrorState';
 import { RowListSkeleton } from '../../components/RowListSkeleton';
 import { SectionHeader } from '../../components/SectionHeader';
-import { TwinRow } from '../../components/TwinRow';
-import { TwinsEmptyState } from '../../components/TwinsEmptyState';
+import { SimilarUserRow } from '../../components/SimilarUserRow';
+import { SimilarUsersEmptyState } from '../../components/SimilarUsersEmptyState';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import type { Twins } from '../../services/apiTypes';
+import type { SimilarityOverview } from '../../services/apiTypes';
 
 const PREVIEW_COUNT = 3;
 
-export function TwinSection({ query }: { query: UseQueryResult<Twins> }): ReactElement {
+export function SimilarUserSection({
+  query,
+}: {
+  query: UseQueryResult<SimilarityOverview>;
+}): ReactElement {
   const { t } = useTranslation(['social', 'common']);
   const navigation = useRootNavigation();
 
@@ -28,12 +32,16 @@ export function TwinSection({ query }: { query: UseQueryResult<Twins> }): ReactE
           onPress: () => navigation.navigate('Twins'),
         }}
       />
-      <TwinPreview query={query} />
+      <SimilarUserPreview query={query} />
     </>
   );
 }
 
-function TwinPreview({ query: { data, error, refetch } }: { query: UseQueryResult<Twins> }) {
+function SimilarUserPreview({
+  query: { data, error, refetch },
+}: {
+  query: UseQueryResult<SimilarityOverview>;
+}) {
   if (!data) {
     return error ? (
       <ErrorState layout="compact" error={error} onRetry={refetch} />
@@ -42,18 +50,18 @@ function TwinPreview({ query: { data, error, refetch } }: { query: UseQueryResul
     );
   }
 
-  if (data.twins.length === 0) {
+  if (data.similarUsers.length === 0) {
     return (
       <Card padding="rows">
-        <TwinsEmptyState twins={data} layout="compact" />
+        <SimilarUsersEmptyState overview={data} layout="compact" />
       </Card>
     );
   }
 
   return (
     <DividedRows>
-      {data.twins.slice(0, PREVIEW_COUNT).map((twin) => (
-        <TwinRow key={twin.user.id} twin={twin} />
+      {data.similarUsers.slice(0, PREVIEW_COUNT).map((similarUser) => (
+        <SimilarUserRow key={similarUser.user.id} similarUser={similarUser} />
       ))}
     </DividedRows>
   );

@@ -14,21 +14,21 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocalizedName } from '../../hooks/useLocalizedName';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import type { LovedRestaurant } from '../../services/apiTypes';
+import type { PreferredRestaurant } from '../../services/apiTypes';
 import { getFoodArtwork } from '../../theme/foodArtwork';
 import { spacing } from '../../theme/layout';
 import { joinMetadata } from '../../utils/joinMetadata';
 
-interface LovedRestaurantSectionProps {
-  lovedRestaurants: LovedRestaurant[];
+interface PreferredRestaurantSectionProps {
+  preferredRestaurants: PreferredRestaurant[];
 }
 
-export function LovedRestaurantSection({
-  lovedRestaurants,
-}: LovedRestaurantSectionProps): ReactNode {
+export function PreferredRestaurantSection({
+  preferredRestaurants,
+}: PreferredRestaurantSectionProps): ReactNode {
   const { t } = useTranslation('social');
 
-  if (lovedRestaurants.length === 0) {
+  if (preferredRestaurants.length === 0) {
     return null;
   }
 
@@ -41,15 +41,15 @@ export function LovedRestaurantSection({
         style={styles.strip}
         contentContainerStyle={styles.cards}
       >
-        {lovedRestaurants.map((loved) => (
-          <LovedRestaurantCard key={loved.restaurant.id} {...loved} />
+        {preferredRestaurants.map((preferred) => (
+          <PreferredRestaurantCard key={preferred.restaurant.id} {...preferred} />
         ))}
       </ScrollView>
     </>
   );
 }
 
-function LovedRestaurantCard({ restaurant, twinCount }: LovedRestaurant) {
+function PreferredRestaurantCard({ restaurant, similarUserCount }: PreferredRestaurant) {
   const { t } = useTranslation('social');
   const { formatCategory } = useFormatters();
   const localizeName = useLocalizedName();
@@ -69,8 +69,8 @@ function LovedRestaurantCard({ restaurant, twinCount }: LovedRestaurant) {
           <StatusPill
             tone="overlay"
             icon={faHeart}
-            label={t('twins.lovedBy', { count: twinCount })}
-            style={styles.twinCount}
+            label={t('twins.lovedBy', { count: similarUserCount })}
+            style={styles.similarUserCount}
           />
         </View>
         <View style={styles.texts}>
@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.md,
   },
-  twinCount: { position: 'absolute', top: 10, left: 10 },
+  similarUserCount: { position: 'absolute', top: 10, left: 10 },
   texts: { gap: 2, padding: spacing.md },
 });

@@ -6,11 +6,11 @@ import { DividedRows } from '../../components/DividedRows';
 import { RankRow } from '../../components/RankRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import type { TwinRanking } from '../../services/apiTypes';
+import type { SimilarUserRanking } from '../../services/apiTypes';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-export function TwinRankings({ rankings }: { rankings: TwinRanking[] }): ReactNode {
+export function SimilarUserRankings({ rankings }: { rankings: SimilarUserRanking[] }): ReactNode {
   const { t } = useTranslation(['restaurant', 'common']);
   const navigation = useRootNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
