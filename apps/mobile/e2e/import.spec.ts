@@ -212,13 +212,13 @@ test('deletes an earlier import', async ({ page, openApp, user }) => {
 });
 
 test('mounts only the visible rows of 10,000 items', async ({ page, openApp, user, origin }) => {
-  const places = Array.from({ length: 10_000 }, (_, index) => ({
+  const entries = Array.from({ length: 10_000 }, (_, index) => ({
     name: `Place ${index}`,
     ...offsetCoordinates(origin, (index % 100) * 20, Math.floor(index / 100) * 20),
   }));
   await openApp({ user });
 
-  await importFile(page, buildGoogleExport(places));
+  await importFile(page, buildGoogleExport(entries));
 
   await expect(getRow(page, 'Place 0')).toBeVisible({ timeout: 60_000 });
   await expect(getButton(page, 'Add 10,000 to Unranked')).toBeVisible();

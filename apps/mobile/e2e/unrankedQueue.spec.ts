@@ -8,7 +8,7 @@ import {
   importFile,
   listVisitNames,
   NO_POSITION,
-  type SavedPlace,
+  type ExportEntry,
 } from './support/imports';
 import { createRestaurants, createVisit, listRankedVisits } from './support/restaurants';
 import type { TestUser } from './support/users';
@@ -22,8 +22,8 @@ async function openQueue(page: Page) {
   await getButton(page, 'Start').click();
 }
 
-async function importAndStartRanking(page: Page, places: SavedPlace[]) {
-  await importFile(page, buildGoogleExport(places));
+async function importAndStartRanking(page: Page, entries: ExportEntry[]) {
+  await importFile(page, buildGoogleExport(entries));
   await getButton(page, `Add ${places.length} to Unranked`).click();
   await getButton(page, 'Start ranking').click();
 }

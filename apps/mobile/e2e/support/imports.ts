@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import type { Coordinates } from '../../src/platform/types';
 import type { TestUser } from './users';
 
-export type SavedPlace = Coordinates & { name: string };
+export type ExportEntry = Coordinates & { name: string };
 
 export interface ExportFile {
   name: string;
@@ -15,8 +15,8 @@ export interface ExportFile {
 export const NO_POSITION: Coordinates = { lat: 0, lng: 0 };
 
 /** Returns a Takeout `Saved Places.json`. */
-export function buildGoogleExport(places: SavedPlace[]): ExportFile {
-  const features = places.map(({ name, lat, lng }) => ({
+export function buildGoogleExport(entries: ExportEntry[]): ExportFile {
+  const features = entries.map(({ name, lat, lng }) => ({
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [lng, lat] },
     properties: {

@@ -137,3 +137,15 @@ func TestMerge_KeptVisitHasDishesOfBoth(t *testing.T) {
 
 	assert.Equal(t, []string{"kalguksu", "mandu"}, listOwnVisits(fixture.diner)[0].DishIds)
 }
+
+func TestMerge_KeptVisitStaysWithinDishLimit(t *testing.T) {
+	t.Parallel()
+	fixture := newModerationFixture(t)
+	keptDishIDs := []string{"gukbap", "jeon", "juk", "mandu", "pasta", "pho", "pizza", "ramen", "udon"}
+	fixture.diner.CreateVisit(fixture.duplicateID, "beer", "cake")
+	fixture.diner.CreateVisit(fixture.survivorID, keptDishIDs...)
+
+	fixture.merge()
+
+	assert.Equal(t, append([]string{"beer"}, keptDishIDs...), listOwnVisits(fixture.diner)[0].DishIds)
+}

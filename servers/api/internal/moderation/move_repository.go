@@ -34,9 +34,13 @@ var sharedVisitStatements = []statement{
 			photo_url = coalesce(kept.photo_url, removed.photo_url)
 		FROM ` + visitPairs + ` JOIN visits removed ON removed.id = pair.removed_id
 		WHERE kept.id = pair.kept_id`},
+	// A visit with more dishes than the 10 that openapi.yaml accepts could not be saved again.
 	{"add dishes to kept visits", `
 		INSERT INTO visit_dishes (visit_id, dish_id)
-		SELECT pair.kept_id, dish_id FROM ` + visitPairs + ` JOIN visit_dishes ON visit_id = pair.removed_id
+		SELECT pair.kept_id, dish_id FROM ` + visitPairs + `, LATERAL (
+			SELECT dish_id FROM visit_dishes WHERE visit_id IN (pair.kept_id, pair.removed_id)
+			GROUP BY dish_id ORDER BY bool_or(visit_id = pair.kept_id) DESC, dish_id LIMIT 10
+		) combined
 		ON CONFLICT DO NOTHING`},
 	{"drop deleted posts of kept visits", `
 		DELETE FROM posts USING ` + visitPairs + `
