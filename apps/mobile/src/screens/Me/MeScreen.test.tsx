@@ -14,14 +14,12 @@ async function openMe() {
 
 it("shows a twin's match and shared count", async () => {
   const similarUsers = [{ user: OTHER_USER, score: 0.923, overlap: 14, isFollowing: false }];
-  mockServer
-    .onGet('/twins')
-    .reply(200, {
-      rankedCount: 20,
-      requiredRankedCount: 5,
-      similarUsers,
-      preferredRestaurants: [],
-    });
+  mockServer.onGet('/twins').reply(200, {
+    rankedCount: 20,
+    requiredRankedCount: 5,
+    similarUsers,
+    preferredRestaurants: [],
+  });
 
   await openMe();
 
