@@ -1,5 +1,5 @@
 // Package seed fills a database with fictional restaurants and diners.
-// Their ratings, tags, badges and twins come from the real rules.
+// Their ratings, tags, badges and similar users come from the real rules.
 package seed
 
 import (

@@ -70,7 +70,7 @@ func TestConfirmImport_DoesNotRequeueRestaurantMovedToFavourites(t *testing.T) {
 func TestConfirmImport_CreatesOneRestaurantForTwoMatchingEntries(t *testing.T) {
 	session := newImportSession(t)
 
-	result := session.confirmJob(session.importGeoJSON(lanternPub, exportEntry{name: "등불 주점 본점", position: northOfEuljiro(45)}))
+	result := session.confirmJob(session.importGeoJSON(lanternPub, exportEntry{name: "등불 주점 본점", position: moveNorthOfEuljiro(45)}))
 
 	assert.Equal(t, openapi.ImportResult{AddedCount: 1, CreatedRestaurantCount: 1, AlreadyPresentCount: 1}, result)
 }

@@ -49,7 +49,7 @@ func (session importSession) newOtherUser() importSession {
 	return importSession{Client: session.server.CreateUser(), t: session.t, server: session.server}
 }
 
-func northOfEuljiro(distanceM float64) geo.Point {
+func moveNorthOfEuljiro(distanceM float64) geo.Point {
 	return testserver.MoveNorth(testserver.Euljiro, distanceM)
 }
 

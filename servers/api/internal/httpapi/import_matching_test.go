@@ -17,7 +17,7 @@ import (
 
 func TestImportMatching_MatchesWithinFiftyMetresAndQueuesVisit(t *testing.T) {
 	session := newImportSession(t)
-	restaurantID := session.newOtherUser().addRestaurant("보슬비칼국수", northOfEuljiro(45))
+	restaurantID := session.newOtherUser().addRestaurant("보슬비칼국수", moveNorthOfEuljiro(45))
 
 	job := session.importGeoJSON(exportEntry{name: "보슬비 칼국수 본점", position: testserver.Euljiro})
 
@@ -28,10 +28,10 @@ func TestImportMatching_MatchesWithinFiftyMetresAndQueuesVisit(t *testing.T) {
 
 func TestImportMatching_SuggestsNearbyAndSimilarRestaurantsOnce(t *testing.T) {
 	session := newImportSession(t)
-	conflictingOutletID := session.addRestaurant("보슬비칼국수 2호점", northOfEuljiro(10))
-	similarID := session.addRestaurant("보슬비칼국시", northOfEuljiro(240))
-	containedID := session.addRestaurant("보슬", northOfEuljiro(-30))
-	session.addRestaurant("보슬비칼국수", northOfEuljiro(-260))
+	conflictingOutletID := session.addRestaurant("보슬비칼국수 2호점", moveNorthOfEuljiro(10))
+	similarID := session.addRestaurant("보슬비칼국시", moveNorthOfEuljiro(240))
+	containedID := session.addRestaurant("보슬", moveNorthOfEuljiro(-30))
+	session.addRestaurant("보슬비칼국수", moveNorthOfEuljiro(-260))
 
 	job := session.importGeoJSON(exportEntry{name: "보슬비칼국수 본점", position: testserver.Euljiro})
 
@@ -41,7 +41,7 @@ func TestImportMatching_SuggestsNearbyAndSimilarRestaurantsOnce(t *testing.T) {
 
 func TestImportMatching_UsesS2CellForFiftyMetreRule(t *testing.T) {
 	session := newImportSession(t)
-	restaurantID := session.addRestaurant("등불주점", northOfEuljiro(40))
+	restaurantID := session.addRestaurant("등불주점", moveNorthOfEuljiro(40))
 
 	item := session.importListRow(exportEntry{name: "등불주점", position: testserver.Euljiro}).Items[0]
 
@@ -51,9 +51,9 @@ func TestImportMatching_UsesS2CellForFiftyMetreRule(t *testing.T) {
 func TestImportMatching_SuggestsWithinFifteenKilometresOfS2Cell(t *testing.T) {
 	session := newImportSession(t)
 	nearID := session.addRestaurant("등불주점", testserver.Euljiro)
-	session.addRestaurant("등불주점", northOfEuljiro(-1000))
+	session.addRestaurant("등불주점", moveNorthOfEuljiro(-1000))
 
-	item := session.importListRow(exportEntry{name: "등불주점", position: northOfEuljiro(14_500)}).Items[0]
+	item := session.importListRow(exportEntry{name: "등불주점", position: moveNorthOfEuljiro(14_500)}).Items[0]
 
 	assert.Equal(t, []uuid.UUID{nearID}, item.SuggestionIds)
 }
@@ -74,8 +74,8 @@ func TestImportMatching_MatchesProviderIDWithinFifteenKilometres(t *testing.T) {
 	session.confirmJob(session.importGeoJSON(exportEntry{name: "등불주점", position: testserver.Euljiro, providerID: 7}))
 	other := session.newOtherUser()
 
-	near := other.importListRow(exportEntry{name: "Lantern Pub", position: northOfEuljiro(14_000), providerID: 7}).Items[0]
-	far := other.importListRow(exportEntry{name: "Lantern Pub", position: northOfEuljiro(16_000), providerID: 7}).Items[0]
+	near := other.importListRow(exportEntry{name: "Lantern Pub", position: moveNorthOfEuljiro(14_000), providerID: 7}).Items[0]
+	far := other.importListRow(exportEntry{name: "Lantern Pub", position: moveNorthOfEuljiro(16_000), providerID: 7}).Items[0]
 
 	assert.Equal(t, &restaurantID, near.MatchID)
 	assert.Nil(t, far.MatchID)
@@ -84,7 +84,7 @@ func TestImportMatching_MatchesProviderIDWithinFifteenKilometres(t *testing.T) {
 func TestImportMatching_RemembersManualLinkForThatUserAlone(t *testing.T) {
 	session := newImportSession(t)
 	restaurantID := session.addRestaurant("등불주점", testserver.Euljiro)
-	entry := exportEntry{name: "Lantern Pub", position: northOfEuljiro(500), providerID: 7}
+	entry := exportEntry{name: "Lantern Pub", position: moveNorthOfEuljiro(500), providerID: 7}
 	job := session.importGeoJSON(entry)
 	session.decideFirstItem(job, testserver.JSON{"action": "link", "restaurantId": restaurantID})
 	session.confirmJob(job)

@@ -15,7 +15,7 @@ var lanternPub = exportEntry{name: "등불주점", position: testserver.Euljiro,
 
 func TestDecideImportItems_UndoneMatchCreatesSeparateRestaurant(t *testing.T) {
 	session := newImportSession(t)
-	rejectedID := session.addRestaurant(lanternPub.name, northOfEuljiro(20))
+	rejectedID := session.addRestaurant(lanternPub.name, moveNorthOfEuljiro(20))
 	job := session.importGeoJSON(lanternPub)
 
 	item := session.decideFirstItem(job, testserver.JSON{"action": "unlink"})
@@ -27,7 +27,7 @@ func TestDecideImportItems_UndoneMatchCreatesSeparateRestaurant(t *testing.T) {
 
 func TestDecideImportItems_RejectedSuggestionLeavesSelectedNewItem(t *testing.T) {
 	session := newImportSession(t)
-	session.addRestaurant(lanternPub.name, northOfEuljiro(80))
+	session.addRestaurant(lanternPub.name, moveNorthOfEuljiro(80))
 	job := session.importGeoJSON(lanternPub)
 
 	session.decideFirstItem(job, testserver.JSON{"action": "unlink"})
@@ -39,7 +39,7 @@ func TestDecideImportItems_PinMatchesRestaurantAtPin(t *testing.T) {
 	session := newImportSession(t)
 	restaurantID := session.addRestaurant(lanternPub.name, testserver.Euljiro)
 
-	item := session.decideFirstItem(session.importNames(lanternPub.name), testserver.JSON{"action": "pin", "position": toCoordinateJSON(northOfEuljiro(30))})
+	item := session.decideFirstItem(session.importNames(lanternPub.name), testserver.JSON{"action": "pin", "position": toCoordinateJSON(moveNorthOfEuljiro(30))})
 
 	assert.Equal(t, &restaurantID, item.MatchID)
 }
@@ -89,9 +89,9 @@ func TestDecideImportItems_LeavesItemWithVisitUnchanged(t *testing.T) {
 
 func TestAcceptImportSuggestions_TakesOnlyExactItemsWithOneSuggestion(t *testing.T) {
 	session := newImportSession(t)
-	session.addRestaurant("등불주점", northOfEuljiro(80))
-	session.addRestaurant("돌담국수", northOfEuljiro(100))
-	session.addRestaurant("돌담국수", northOfEuljiro(-100))
+	session.addRestaurant("등불주점", moveNorthOfEuljiro(80))
+	session.addRestaurant("돌담국수", moveNorthOfEuljiro(100))
+	session.addRestaurant("돌담국수", moveNorthOfEuljiro(-100))
 	session.addRestaurant("가마터피자", testserver.Euljiro)
 	job := session.importGeoJSON(lanternPub, exportEntry{name: "돌담국수", position: testserver.Euljiro}, exportEntry{name: "가마터피자"})
 
@@ -135,7 +135,7 @@ func TestPendingImportItems_OmitsDeselectedItem(t *testing.T) {
 func TestRematchPendingImportItems_QueuesRestaurantAddedSince(t *testing.T) {
 	session := newImportSession(t)
 	session.confirmJob(session.importListRow(lanternPub))
-	restaurantID := session.newOtherUser().addRestaurant(lanternPub.name, northOfEuljiro(20))
+	restaurantID := session.newOtherUser().addRestaurant(lanternPub.name, moveNorthOfEuljiro(20))
 
 	remaining := testserver.Decode[openapi.PendingImportItems](session.Post("/pending-import-items/rematch", nil))
 
@@ -158,10 +158,10 @@ func TestResolveImportItem_CreatesRestaurantAtPinOnce(t *testing.T) {
 	session := newImportSession(t)
 	job := session.importListRow(lanternPub)
 	session.confirmJob(job)
-	pin := northOfEuljiro(400)
+	pin := moveNorthOfEuljiro(400)
 
 	first := session.resolveFirstItem(job, testserver.JSON{"position": toCoordinateJSON(pin)})
-	repeated := session.resolveFirstItem(job, testserver.JSON{"position": toCoordinateJSON(northOfEuljiro(900))})
+	repeated := session.resolveFirstItem(job, testserver.JSON{"position": toCoordinateJSON(moveNorthOfEuljiro(900))})
 
 	assert.NotNil(t, first.VisitID)
 	assert.Equal(t, first, repeated)

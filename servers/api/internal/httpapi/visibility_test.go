@@ -13,7 +13,7 @@ import (
 	"matjjang.app/api/test/testserver"
 )
 
-// visibilityScenario has a viewer and an author who are twins and follow each other.
+// visibilityScenario has a viewer and an author who are similar users and follow each other.
 // The author's first restaurant has a post with a photo, and the viewer has not visited it.
 type visibilityScenario struct {
 	server         *testserver.Server

@@ -22,7 +22,7 @@ var (
 	kakaoReference = ListReference{Provider: savedlist.ProviderKakao, ID: "12345678"}
 )
 
-func resolve(t *testing.T, shareText string, responses ...faketransport.Response) (reference ListReference, requestURLs []string, err error) {
+func resolveWithFakeTransport(t *testing.T, shareText string, responses ...faketransport.Response) (reference ListReference, requestURLs []string, err error) {
 	t.Helper()
 	transport := faketransport.New(responses...)
 	reference, err = Resolve(t.Context(), fetch.NewClient(transport.Client()), shareText)
@@ -47,7 +47,7 @@ func TestResolve_ReadsFullLinkWithoutRequest(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		t.Run(testCase.shareText, func(t *testing.T) {
-			actual, requestURLs, err := resolve(t, testCase.shareText)
+			actual, requestURLs, err := resolveWithFakeTransport(t, testCase.shareText)
 
 			require.NoError(t, err)
 			assert.Equal(t, testCase.expected, actual)
@@ -57,7 +57,7 @@ func TestResolve_ReadsFullLinkWithoutRequest(t *testing.T) {
 }
 
 func TestResolve_RequestsShortLinkOverHTTPSAndStopsAtListID(t *testing.T) {
-	actual, requestURLs, err := resolve(t, "[네이버지도]\n서울 맛집\nhttp://naver.me/AbC123?from=app입니다", faketransport.NewRedirect(naverListURL))
+	actual, requestURLs, err := resolveWithFakeTransport(t, "[네이버지도]\n서울 맛집\nhttp://naver.me/AbC123?from=app입니다", faketransport.NewRedirect(naverListURL))
 
 	require.NoError(t, err)
 	assert.Equal(t, naverReference, actual)
@@ -65,7 +65,7 @@ func TestResolve_RequestsShortLinkOverHTTPSAndStopsAtListID(t *testing.T) {
 }
 
 func TestResolve_FollowsRedirectBetweenShortLinkHosts(t *testing.T) {
-	actual, _, err := resolve(t, "https://kko.to/a_b-C",
+	actual, _, err := resolveWithFakeTransport(t, "https://kko.to/a_b-C",
 		faketransport.NewRedirect("https://kko.kakao.com/a_b-C"),
 		faketransport.NewRedirect("https://map.kakao.com/?folderid=12345678"))
 
@@ -92,7 +92,7 @@ func TestResolve_RefusesOtherLinksWithoutRequest(t *testing.T) {
 		"https://map.kakao.com/?folderid=12x",
 	} {
 		t.Run(shareText, func(t *testing.T) {
-			_, requestURLs, err := resolve(t, shareText)
+			_, requestURLs, err := resolveWithFakeTransport(t, shareText)
 
 			require.ErrorIs(t, err, savedlist.ErrUnsupportedLink)
 			assert.Empty(t, requestURLs)
@@ -109,7 +109,7 @@ func TestResolve_DoesNotFollowRedirectOffAllowlist(t *testing.T) {
 		"https://map.naver.com/p/search/noodles",
 	} {
 		t.Run(location, func(t *testing.T) {
-			_, requestURLs, err := resolve(t, "https://naver.me/AbC123", faketransport.NewRedirect(location))
+			_, requestURLs, err := resolveWithFakeTransport(t, "https://naver.me/AbC123", faketransport.NewRedirect(location))
 
 			require.ErrorIs(t, err, savedlist.ErrUnsupportedLink)
 			assert.Equal(t, []string{"https://naver.me/AbC123"}, requestURLs)
@@ -127,7 +127,7 @@ func TestResolve_RecognisesSingleEntryLink(t *testing.T) {
 		"https://map.kakao.com/?itemId=700001",
 	} {
 		t.Run(shareText, func(t *testing.T) {
-			_, _, err := resolve(t, shareText)
+			_, _, err := resolveWithFakeTransport(t, shareText)
 
 			assert.ErrorIs(t, err, savedlist.ErrSinglePlaceLink)
 		})
@@ -135,14 +135,14 @@ func TestResolve_RecognisesSingleEntryLink(t *testing.T) {
 }
 
 func TestResolve_StopsRedirectLoop(t *testing.T) {
-	_, requestURLs, err := resolve(t, "https://naver.me/loop", faketransport.NewRedirect("/loop"))
+	_, requestURLs, err := resolveWithFakeTransport(t, "https://naver.me/loop", faketransport.NewRedirect("/loop"))
 
 	require.ErrorIs(t, err, savedlist.ErrUnsupportedLink)
 	assert.Len(t, requestURLs, maxRedirectCount)
 }
 
 func TestResolve_ReportsUnknownShortLinkAsDeletedList(t *testing.T) {
-	_, _, err := resolve(t, "https://naver.me/gone", faketransport.Response{StatusCode: http.StatusNotFound})
+	_, _, err := resolveWithFakeTransport(t, "https://naver.me/gone", faketransport.Response{StatusCode: http.StatusNotFound})
 
 	assert.ErrorIs(t, err, savedlist.ErrPrivateList)
 }
@@ -155,7 +155,7 @@ func FuzzResolve(f *testing.F) {
 			t.Skip("net/http rejects this Location, and the retries would wait")
 		}
 
-		reference, requestURLs, err := resolve(t, shareText, faketransport.NewRedirect(location))
+		reference, requestURLs, err := resolveWithFakeTransport(t, shareText, faketransport.NewRedirect(location))
 
 		for _, requestURL := range requestURLs {
 			assert.Regexp(t, `^https://(naver\.me|kko\.to|kko\.kakao\.com)/[\w-]+/?$`, requestURL)
