@@ -4,7 +4,6 @@ import { expect, test } from './support/fixtures';
 import {
   buildGoogleExport,
   dropPin,
-  getButton,
   importFile,
   importLink,
   listVisitNames,
@@ -12,13 +11,14 @@ import {
   openImportSources,
 } from './support/imports';
 import { createRestaurant } from './support/restaurants';
+import { locateButton } from './support/screenStates';
 
 function getRow(page: Page, name: string) {
   return page.getByRole('group', { name, exact: true });
 }
 
 async function confirmImport(page: Page, expectedCount: number) {
-  await getButton(page, `Add ${expectedCount} to Unranked`).click();
+  await locateButton(page, `Add ${expectedCount} to Unranked`).click();
   await expect(page.getByRole('heading', { name: `${expectedCount} place` })).toContainText(
     'added',
   );
@@ -42,7 +42,7 @@ test('acceptance 9: a Google export place within 50 m is matched and goes to the
   await expect(row).toContainText('Matched');
   await expect(row).toContainText('Same as Golmok Kalguksu · 12 m');
   await confirmImport(page, 1);
-  await getButton(page, 'Start ranking').click();
+  await locateButton(page, 'Start ranking').click();
   await expect(page.getByRole('heading', { name: 'Golmok Kalguksu', exact: true })).toBeVisible();
   expect(await listVisitNames(user, 'unranked')).toEqual(['Golmok Kalguksu']);
 });
@@ -55,7 +55,7 @@ test('imports a Naver list from the pasted share text', async ({ page, openApp, 
   await expect(
     page.getByText('1 closed place, 1 non-food place and 1 address are left unticked'),
   ).toBeVisible();
-  await getButton(page, 'Accept all').click();
+  await locateButton(page, 'Accept all').click();
   await confirmImport(page, 9);
   expect(await listVisitNames(user, 'unranked')).toHaveLength(9);
 });
@@ -82,23 +82,23 @@ test.describe('an item 80 m from a restaurant of the same name', () => {
   });
 
   test('is linked when the suggestion is accepted', async ({ page, user }) => {
-    await getButton(page, "Yes, that's it").click();
+    await locateButton(page, "Yes, that's it").click();
 
     await confirmImport(page, 1);
     expect(await listVisitNames(user, 'unranked')).toEqual(['Sushi Haru']);
   });
 
   test('becomes a new restaurant when the suggestion is rejected', async ({ page, user }) => {
-    await getButton(page, 'No').click();
+    await locateButton(page, 'No').click();
 
     await confirmImport(page, 1);
     expect(await listVisitNames(user, 'unranked')).toEqual(['SushiHaru']);
   });
 
   test('is new again when its match is undone', async ({ page }) => {
-    await getButton(page, "Yes, that's it").click();
+    await locateButton(page, "Yes, that's it").click();
 
-    await getButton(page, 'Undo the match for SushiHaru').click();
+    await locateButton(page, 'Undo the match for SushiHaru').click();
 
     await expect(getRow(page, 'SushiHaru').getByText('New', { exact: true })).toBeVisible();
   });
@@ -138,7 +138,7 @@ test('shows the imported places on Home at once', async ({ page, openApp, user }
   await importLink(page, 'Naver Map', 'https://naver.me/sample');
   await confirmImport(page, 7);
 
-  await getButton(page, 'Later').click();
+  await locateButton(page, 'Later').click();
   await page.getByRole('tab', { name: 'Now' }).click();
 
   await expect(page.getByRole('region', { name: 'From your places' })).toBeVisible();
@@ -155,7 +155,7 @@ test('shows a place without a category on Home if its name implies a dish', asyn
   await expect(getRow(page, '골목돈가스')).toContainText('Japanese');
   await confirmImport(page, 1);
 
-  await getButton(page, 'Later').click();
+  await locateButton(page, 'Later').click();
   await page.getByRole('tab', { name: 'Now' }).click();
 
   await expect(page.getByRole('region', { name: 'From your places' })).toContainText('골목돈가스');
@@ -168,7 +168,7 @@ test('explains a private list and keeps the link', async ({ page, openApp, user 
 
   await expect(page.getByRole('heading', { name: "Couldn't read this list" })).toBeVisible();
   await expect(page.getByText('The list is private or was deleted.')).toBeVisible();
-  await getButton(page, 'Try another link').click();
+  await locateButton(page, 'Try another link').click();
   await expect(page.getByLabel('Link to your list')).toHaveValue('https://naver.me/private');
 });
 
@@ -177,9 +177,9 @@ test('takes pasted names when the provider refuses', async ({ page, openApp, use
   await importLink(page, 'Kakao Map', 'https://kko.to/refused');
   await expect(page.getByText("Kakao didn't let us read it.")).toBeVisible();
 
-  await getButton(page, 'Paste names instead').click();
+  await locateButton(page, 'Paste names instead').click();
   await page.getByLabel('Names, one per line').fill('Quokka Diner\nWombat Grill');
-  await getButton(page, 'Read this list').click();
+  await locateButton(page, 'Read this list').click();
 
   await confirmImport(page, 2);
 });
@@ -202,10 +202,10 @@ test('deletes an earlier import', async ({ page, openApp, user }) => {
   await openApp({ user });
   await importLink(page, 'Kakao Map', 'https://kko.to/sample');
   await expect(page.getByText('From Kakao Map')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
 
   await page.getByRole('button', { name: /^Delete / }).click();
-  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await locateButton(page.getByRole('alertdialog'), 'Delete').click();
 
   await expect(page.getByText('Earlier imports')).toBeHidden();
   expect((await user.api.GET('/imports')).data.imports).toEqual([]);
@@ -221,6 +221,6 @@ test('mounts only the visible rows of 10,000 items', async ({ page, openApp, use
   await importFile(page, buildGoogleExport(entries));
 
   await expect(getRow(page, 'Place 0')).toBeVisible({ timeout: 60_000 });
-  await expect(getButton(page, 'Add 10,000 to Unranked')).toBeVisible();
+  await expect(locateButton(page, 'Add 10,000 to Unranked')).toBeVisible();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(40);
 });

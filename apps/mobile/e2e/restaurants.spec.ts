@@ -3,6 +3,7 @@ import { offsetCoordinates } from './support/coordinates';
 import { getSignInCode } from './support/devServer';
 import { expect, test } from './support/fixtures';
 import { addRankers, createRestaurant } from './support/restaurants';
+import { locateButton } from './support/screenStates';
 import { createUniqueEmail } from './support/users';
 
 /** Tests share one server, and search reaches every city. */
@@ -10,26 +11,22 @@ function createUniqueName(prefix: string): string {
   return `${prefix} ${Math.random().toString(36).slice(2, 10)}`;
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function searchFor(page: Page, query: string): Promise<void> {
-  await getButton(page, 'Search').click();
+  await locateButton(page, 'Search').click();
   await page.getByRole('searchbox', { name: 'Search places or dishes' }).fill(query);
 }
 
 async function openDetail(page: Page, name: string): Promise<void> {
   await searchFor(page, name);
-  await getButton(page, new RegExp(`^${name}`)).click();
+  await locateButton(page, new RegExp(`^${name}`)).click();
   await expect(page.getByRole('heading', { name })).toBeVisible();
 }
 
 async function startAdding(page: Page, name: string): Promise<void> {
   await searchFor(page, name);
-  await getButton(page, 'Add new restaurant').click();
+  await locateButton(page, 'Add new restaurant').click();
   await page.getByRole('radio', { name: 'Noodles' }).click();
-  await getButton(page, 'Set the pin').click();
+  await locateButton(page, 'Set the pin').click();
 }
 
 test('a guest finds restaurants by dish, nearby ones first', async ({
@@ -46,10 +43,10 @@ test('a guest finds restaurants by dish, nearby ones first', async ({
   await searchFor(page, '칼국수');
 
   await expect(page.getByRole('heading', { name: 'Nearby' }).last()).toBeVisible();
-  await expect(getButton(page, /^I've been here/).first()).toHaveAccessibleName(
+  await expect(locateButton(page, /^I've been here/).first()).toHaveAccessibleName(
     `I've been here: ${name}`,
   );
-  await expect(getButton(page, new RegExp(`^${name} Kalguksu`))).toBeVisible();
+  await expect(locateButton(page, new RegExp(`^${name} Kalguksu`))).toBeVisible();
 });
 
 test('a chosen search is offered again under recent searches', async ({ page, openApp }) => {
@@ -58,9 +55,9 @@ test('a chosen search is offered again under recent searches', async ({ page, op
   await page.keyboard.press('Enter');
 
   await page.reload();
-  await getButton(page, 'Search').click();
+  await locateButton(page, 'Search').click();
 
-  await expect(getButton(page, 'dumpling')).toBeVisible();
+  await expect(locateButton(page, 'dumpling')).toBeVisible();
 });
 
 test('adding a restaurant in a new area asks for its neighbourhood, then opens Register', async ({
@@ -72,11 +69,11 @@ test('adding a restaurant in a new area asks for its neighbourhood, then opens R
   const name = createUniqueName('Harbour Noodles');
   await openApp({ user });
   await startAdding(page, name);
-  await getButton(page, 'Use this spot').click();
-  await getButton(page, 'Add and continue').click();
+  await locateButton(page, 'Use this spot').click();
+  await locateButton(page, 'Add and continue').click();
 
   await page.getByRole('textbox', { name: 'Neighbourhood' }).fill('Old Harbour');
-  await getButton(page, 'Add and continue').click();
+  await locateButton(page, 'Add and continue').click();
 
   await expect(page.getByText('What did you eat?')).toBeVisible();
   const { data } = await user.api.GET('/search', { params: { query: { q: name } } });
@@ -101,9 +98,9 @@ test('choosing a probable duplicate registers it instead of adding another', asy
   await createRestaurant(user, { name, ...offsetCoordinates(origin, 30, 0) });
   await openApp({ user });
   await startAdding(page, name.toUpperCase());
-  await getButton(page, 'Use this spot').click();
+  await locateButton(page, 'Use this spot').click();
 
-  await getButton(page, `That's it: ${name}`).click();
+  await locateButton(page, `That's it: ${name}`).click();
 
   await expect(page.getByText('What did you eat?')).toBeVisible();
   const { data } = await user.api.GET('/search', { params: { query: { q: name } } });
@@ -114,9 +111,9 @@ test("without a map, the pin is the phone's location", async ({ page, user, open
   await openApp({ user, isMapAvailable: false });
   await startAdding(page, createUniqueName('Mapless'));
 
-  await getButton(page, "I'm here now").click();
+  await locateButton(page, "I'm here now").click();
 
-  await expect(getButton(page, 'Pinned where you are')).toBeVisible();
+  await expect(locateButton(page, 'Pinned where you are')).toBeVisible();
 });
 
 test('the detail shows ranks, dishes and posts', async ({ page, user, origin, openApp }) => {
@@ -132,7 +129,7 @@ test('the detail shows ranks, dishes and posts', async ({ page, user, origin, op
   await openDetail(page, name);
 
   await expect(page.getByText('#1in Testville', { exact: true })).toBeVisible();
-  await expect(getButton(page, 'Mandu 3')).toBeVisible();
+  await expect(locateButton(page, 'Mandu 3')).toBeVisible();
   await page.getByRole('tab', { name: 'Posts (3)' }).click();
   await expect(page.getByText('Thin skins')).toHaveCount(3);
 });
@@ -159,20 +156,20 @@ test("a guest's favourite is saved after signing in", async ({ page, user, origi
   await openApp();
   await openDetail(page, name);
 
-  await getButton(page, 'Add to favourites').click();
+  await locateButton(page, 'Add to favourites').click();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await getButton(page, 'Send code').click();
+  await locateButton(page, 'Send code').click();
   const codeField = page.getByRole('textbox', { name: '6-digit code' });
   await codeField.waitFor();
   await codeField.fill(await getSignInCode(email));
   await page.getByRole('textbox', { name: 'Nickname' }).fill('newcomer');
   await page.getByRole('checkbox', { name: 'I agree to the community rules' }).click();
-  await getButton(page, 'Get started').click();
+  await locateButton(page, 'Get started').click();
 
-  await expect(getButton(page, 'Remove from favourites')).toBeVisible();
+  await expect(locateButton(page, 'Remove from favourites')).toBeVisible();
   await page.reload();
   await openDetail(page, name);
-  await expect(getButton(page, 'Remove from favourites')).toBeVisible();
+  await expect(locateButton(page, 'Remove from favourites')).toBeVisible();
 });
 
 test('sharing sends the name, rank and address as text', async ({
@@ -186,7 +183,7 @@ test('sharing sends the name, rank and address as text', async ({
   await openApp();
   await openDetail(page, name);
 
-  await getButton(page, 'Share').last().click();
+  await locateButton(page, 'Share').last().click();
 
   await expect(page.getByRole('status', { name: 'Share sheet' })).toContainText(
     `${name}\nKorean · #1 in Testville on Matjjang\n14 Pier Road`,
@@ -199,7 +196,7 @@ test('directions open a map app at the restaurant', async ({ page, user, origin,
   await openApp();
   await openDetail(page, name);
 
-  await getButton(page, 'Directions').click();
+  await locateButton(page, 'Directions').click();
 
   await expect(page.getByRole('status', { name: 'Map app' })).toContainText(
     `${name} (${origin.lat}, ${origin.lng})`,
@@ -212,13 +209,13 @@ test('a duplicate is reported with the other listing', async ({ page, user, orig
   const duplicate = await createRestaurant(user, { name: `The ${name}`, ...origin });
   await openApp({ user });
   await openDetail(page, name);
-  await getButton(page, 'Report a problem').click();
+  await locateButton(page, 'Report a problem').click();
   await page.getByRole('radio', { name: "It's listed twice" }).click();
-  await getButton(page, 'Choose the other listing').click();
+  await locateButton(page, 'Choose the other listing').click();
   await page.getByRole('dialog', { name: 'The other listing' }).getByText(duplicate.name).click();
 
   const request = page.waitForRequest(/\/report$/);
-  await getButton(page, 'Send report').click();
+  await locateButton(page, 'Send report').click();
 
   expect((await request).postDataJSON()).toMatchObject({
     problem: 'duplicate',

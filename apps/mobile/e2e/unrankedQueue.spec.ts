@@ -4,13 +4,13 @@ import { expect, test } from './support/fixtures';
 import {
   buildGoogleExport,
   dropPin,
-  getButton,
   importFile,
   listVisitNames,
   NO_POSITION,
   type ExportEntry,
 } from './support/imports';
 import { createRestaurants, createVisit, listRankedVisits } from './support/restaurants';
+import { locateButton } from './support/screenStates';
 import type { TestUser } from './support/users';
 
 function getHeading(page: Page, name: string) {
@@ -19,13 +19,13 @@ function getHeading(page: Page, name: string) {
 
 async function openQueue(page: Page) {
   await page.getByRole('tab', { name: 'Ranking' }).click();
-  await getButton(page, 'Start').click();
+  await locateButton(page, 'Start').click();
 }
 
 async function importAndStartRanking(page: Page, entries: ExportEntry[]) {
   await importFile(page, buildGoogleExport(entries));
-  await getButton(page, `Add ${places.length} to Unranked`).click();
-  await getButton(page, 'Start ranking').click();
+  await locateButton(page, `Add ${places.length} to Unranked`).click();
+  await locateButton(page, 'Start ranking').click();
 }
 
 async function listFavouriteNames(user: TestUser) {
@@ -43,9 +43,9 @@ test.describe('with the unranked visits Near and Far', () => {
   });
 
   async function rankFarAboveNear(page: Page) {
-    await getButton(page, 'Rank it').click();
+    await locateButton(page, 'Rank it').click();
     await expect(getHeading(page, 'Far')).toBeVisible();
-    await getButton(page, 'Rank it').click();
+    await locateButton(page, 'Rank it').click();
     await page.getByRole('button', { name: /Far/ }).click();
     await expect(page.getByText('Far is your #1')).toBeVisible();
   }
@@ -78,7 +78,7 @@ test.describe('with the unranked visits Near and Far', () => {
   });
 
   test('resumes after a restart', async ({ page }) => {
-    await getButton(page, 'Rank it').click();
+    await locateButton(page, 'Rank it').click();
     await expect(getHeading(page, 'Far')).toBeVisible();
 
     await page.reload();
@@ -89,18 +89,18 @@ test.describe('with the unranked visits Near and Far', () => {
   });
 
   test('moves a restaurant that was not visited to the favourites', async ({ page, user }) => {
-    await getButton(page, "Haven't been").click();
+    await locateButton(page, "Haven't been").click();
 
     await expect(getHeading(page, 'Far')).toBeVisible();
     expect(await listFavouriteNames(user)).toEqual(['Near']);
   });
 
   test('offers the skipped restaurants again at the end', async ({ page }) => {
-    await getButton(page, 'Skip for now').click();
+    await locateButton(page, 'Skip for now').click();
     await expect(getHeading(page, 'Far')).toBeVisible();
-    await getButton(page, 'Skip for now').click();
+    await locateButton(page, 'Skip for now').click();
 
-    await getButton(page, 'Go back to skipped places').click();
+    await locateButton(page, 'Go back to skipped places').click();
 
     await expect(getHeading(page, 'Near')).toBeVisible();
   });
@@ -116,7 +116,7 @@ test('publishes the confirmed name of an imported restaurant', async ({
   await importAndStartRanking(page, [{ name: 'date spot (pasta)', ...origin }]);
 
   await page.getByLabel('Restaurant name').fill('Yeonnam Pasta');
-  await getButton(page, 'Rank it').click();
+  await locateButton(page, 'Rank it').click();
 
   await expect.poll(() => listVisitNames(user, 'ranked')).toEqual(['Yeonnam Pasta']);
 });
@@ -131,7 +131,7 @@ test('returns to My Ranking when it is closed after an import', async ({
   await importAndStartRanking(page, [{ name: 'Corner Bistro', ...origin }]);
   await expect(getHeading(page, 'Corner Bistro')).toBeVisible();
 
-  await getButton(page, 'Close').click();
+  await locateButton(page, 'Close').click();
 
   await expect(getHeading(page, 'My Ranking')).toBeVisible();
 });
@@ -148,12 +148,12 @@ test('lists an item without a position last and asks for its pin when it is rank
     { name: 'Distant Diner', ...offsetCoordinates(origin, 2_000) },
   ]);
   await expect(getHeading(page, 'Distant Diner')).toBeVisible();
-  await getButton(page, 'Skip for now').click();
+  await locateButton(page, 'Skip for now').click();
 
-  await getButton(page, 'Rank it').click();
+  await locateButton(page, 'Rank it').click();
   await dropPin(page);
   await expect(page.getByLabel('Restaurant name')).toHaveValue('Secret Pocha');
-  await getButton(page, 'Rank it').click();
+  await locateButton(page, 'Rank it').click();
 
   await expect.poll(() => listVisitNames(user, 'ranked')).toEqual(['Secret Pocha']);
 });
@@ -166,7 +166,7 @@ test('takes an item without a position off the queue without a pin', async ({
   await openApp({ user });
   await importAndStartRanking(page, [{ name: 'Someday Bistro', ...NO_POSITION }]);
 
-  await getButton(page, "Haven't been").click();
+  await locateButton(page, "Haven't been").click();
   await page.getByRole('button', { name: /^Just take it off the queue/ }).click();
 
   await expect(getHeading(page, 'All caught up')).toBeVisible();
@@ -181,11 +181,11 @@ test('suggests a restaurant that was added after the import', async ({
 }) => {
   await openApp({ user });
   await importFile(page, buildGoogleExport([{ name: 'Latecomer Noodles', ...NO_POSITION }]));
-  await getButton(page, 'Add 1 to Unranked').click();
-  await expect(getButton(page, 'Start ranking')).toBeVisible();
+  await locateButton(page, 'Add 1 to Unranked').click();
+  await expect(locateButton(page, 'Start ranking')).toBeVisible();
   await createRestaurants(user, origin, ['Latecomer Noodles']);
 
-  await getButton(page, 'Start ranking').click();
+  await locateButton(page, 'Start ranking').click();
   await page.getByRole('button', { name: /This one/ }).click();
 
   await expect.poll(() => listVisitNames(user, 'unranked')).toEqual(['Latecomer Noodles']);

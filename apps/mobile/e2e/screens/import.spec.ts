@@ -6,13 +6,13 @@ import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import {
   buildGoogleExport,
-  getButton,
   importFile,
   importLink,
   NO_POSITION,
   openImportSources,
 } from '../support/imports';
 import { createRestaurant } from '../support/restaurants';
+import { locateButton } from '../support/screenStates';
 
 const LONG_NAME = 'Grandmother Kim’s Original Charcoal Ribs';
 
@@ -25,16 +25,16 @@ async function waitForHeading(page: Page, name: string) {
 test('the import inputs are accessible', async ({ page, openApp, user }) => {
   await openApp({ user });
   await openImportSources(page);
-  await getButton(page, 'Naver Map').click();
+  await locateButton(page, 'Naver Map').click();
   await auditScreen(page, 'import-input-link');
 
-  await getButton(page, 'Paste names instead').click();
-  await getButton(page, 'Read this list').click();
+  await locateButton(page, 'Paste names instead').click();
+  await locateButton(page, 'Read this list').click();
   await expect(page.getByText('Enter at least one name.')).toBeVisible();
   await auditScreen(page, 'import-input-names-error');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Google Maps').click();
+  await locateButton(page, 'Back').click();
+  await locateButton(page, 'Google Maps').click();
   await auditScreen(page, 'import-input-file');
 });
 
@@ -57,11 +57,11 @@ test('an import is accessible while parsing, failed and listed', async ({
   await waitForHeading(page, "Couldn't read this list");
   await auditScreen(page, 'import-failure');
 
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
   await page.getByLabel('Link to your list').fill('https://kko.to/sample');
-  await getButton(page, 'Read this list').click();
+  await locateButton(page, 'Read this list').click();
   await expect(page.getByText('From Kakao Map')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await locateButton(page, 'Back').click();
   await expect(page.getByText('To review')).toBeVisible();
   await auditScreen(page, 'import-source-history');
 });
@@ -81,7 +81,7 @@ test('the review, its result and the queue are accessible', async ({ page, openA
   await waitForHeading(page, 'places added');
   await auditScreen(page, 'import-result');
 
-  await getButton(page, 'Start ranking').click();
+  await locateButton(page, 'Start ranking').click();
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await auditScreen(page, 'queue-visit');
 });
@@ -104,8 +104,8 @@ test('the queue is accessible with new and pending items', async ({
   await expect(page.getByRole('checkbox', { name: LONG_NAME })).toBeVisible();
   await auditScreen(page, 'import-review-long-name');
 
-  await getButton(page, 'Add 2 to Unranked').click();
-  await getButton(page, 'Start ranking').click();
+  await locateButton(page, 'Add 2 to Unranked').click();
+  await locateButton(page, 'Start ranking').click();
   await expect(page.getByLabel('Restaurant name')).toHaveValue(LONG_NAME);
   await auditScreen(page, 'queue-publication');
 
@@ -113,11 +113,11 @@ test('the queue is accessible with new and pending items', async ({
   await expect(page.getByRole('checkbox', { name: 'Samgyeopsal' })).toBeVisible();
   await auditScreen(page, 'queue-publication-category');
 
-  await getButton(page, 'Rank it').click();
+  await locateButton(page, 'Rank it').click();
   await waitForHeading(page, 'Moonlight Pocha');
   await auditScreen(page, 'queue-pending');
 
-  await getButton(page, 'Skip for now').click();
+  await locateButton(page, 'Skip for now').click();
   await waitForHeading(page, "That's it for now");
   await auditScreen(page, 'queue-finished');
 });

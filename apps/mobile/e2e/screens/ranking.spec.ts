@@ -5,9 +5,9 @@ import { auditScreen } from '../support/auditScreen';
 import { offsetCoordinates } from '../support/coordinates';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-import { getButton } from '../support/imports';
 import { choosePhoto, chooseVisitAction, locateCard, openRegister } from '../support/rankingFlow';
 import { createRestaurant, createVisit, rankRestaurants } from '../support/restaurants';
+import { locateButton } from '../support/screenStates';
 
 const LONG_NAME = 'Grandmother Kim’s Original Charcoal Ribs';
 const NOTE = 'Thin skins, very juicy. Go before noon, and order the steamed ones twice.';
@@ -44,11 +44,11 @@ test('My Ranking is accessible while loading, failed and empty', async ({
   await auditScreen(page, 'ranking-loading');
 
   responseGate.resolve();
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(locateButton(page, 'Retry')).toBeVisible();
   await auditScreen(page, 'ranking-error');
 
   await page.unroute(`${API_URL}/visits`);
-  await getButton(page, 'Retry').click();
+  await locateButton(page, 'Retry').click();
   await expect(page.getByText('No places yet')).toBeVisible();
   await auditScreen(page, 'ranking-empty');
 });
@@ -69,13 +69,13 @@ test.describe('with nine ranked restaurants', () => {
     });
     await openApp({ user });
     await openRankingTab(page);
-    await expect(getButton(page, 'Actions for Golmok Kalguksu')).toBeVisible();
+    await expect(locateButton(page, 'Actions for Golmok Kalguksu')).toBeVisible();
   });
 
   test('My Ranking is accessible with its lists and filters', async ({ page }) => {
     await auditScreen(page, 'ranking-content');
 
-    await getButton(page, 'Category').click();
+    await locateButton(page, 'Category').click();
     await auditScreen(page, 'ranking-filter');
     await page.getByRole('radio', { name: 'Noodles' }).click();
 
@@ -84,7 +84,7 @@ test.describe('with nine ranked restaurants', () => {
     await auditScreen(page, 'ranking-favourites-empty');
 
     await page.getByRole('tab', { name: 'Unranked' }).click();
-    await getButton(page, 'Actions for Bitsori Jeonjip').click();
+    await locateButton(page, 'Actions for Bitsori Jeonjip').click();
     await auditScreen(page, 'ranking-unranked-actions');
   });
 
@@ -92,13 +92,13 @@ test.describe('with nine ranked restaurants', () => {
     await chooseVisitAction(page, LONG_NAME, 'Remove');
     await expect(page.getByRole('alertdialog')).toBeVisible();
     await auditScreen(page, 'ranking-removal');
-    await getButton(page, 'Cancel').click();
+    await locateButton(page, 'Cancel').click();
 
     await chooseVisitAction(page, LONG_NAME, 'Edit');
-    await expect(getButton(page, 'Search dishes')).toBeVisible();
+    await expect(locateButton(page, 'Search dishes')).toBeVisible();
     await auditScreen(page, 'edit-visit-content');
 
-    await getButton(page, 'Search dishes').click();
+    await locateButton(page, 'Search dishes').click();
     await page.getByRole('textbox', { name: 'Dish name' }).fill('guk');
     await auditScreen(page, 'edit-visit-dish-search');
   });
@@ -117,11 +117,11 @@ test.describe('with nine ranked restaurants', () => {
   test('Compare and its result are accessible', async ({ page }) => {
     await openRegister(page, 'Wang Mandu');
     await page.getByRole('textbox', { name: 'Note' }).fill(NOTE);
-    await getButton(page, 'Rank it').click();
+    await locateButton(page, 'Rank it').click();
     await expect(locateCard(page, LONG_NAME)).toBeVisible();
     await auditScreen(page, 'compare-content');
 
-    await getButton(page, "Can't decide").click();
+    await locateButton(page, "Can't decide").click();
     await expect(page.getByRole('list', { name: /^You earned/ })).toBeVisible();
     await expect(page.getByText(/^You earned/)).not.toBeInViewport();
     await auditScreen(page, 'result-badges');
@@ -130,14 +130,14 @@ test.describe('with nine ranked restaurants', () => {
   test('Compare and its result are accessible offline, with a photo', async ({ page, context }) => {
     await openRegister(page, 'Wang Mandu');
     await choosePhoto(page, await page.screenshot());
-    await expect(getButton(page, 'Change photo')).toBeVisible();
-    await getButton(page, 'Rank it').click();
+    await expect(locateButton(page, 'Change photo')).toBeVisible();
+    await locateButton(page, 'Rank it').click();
     await locateCard(page, 'Wang Mandu').click();
     await expect(locateCard(page, '달빛 이자카야')).toBeVisible();
     await context.setOffline(true);
     await auditScreen(page, 'compare-offline-photo');
 
-    await getButton(page, "Can't decide").click();
+    await locateButton(page, "Can't decide").click();
     await expect(page.getByText('Saved on this phone.')).toBeVisible();
     await auditScreen(page, 'result-offline');
   });

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { Coordinates } from '../../src/platform/types';
+import { locateButton } from './screenStates';
 import type { TestUser } from './users';
 
 export type ExportEntry = Coordinates & { name: string };
@@ -31,35 +32,31 @@ export function buildGoogleExport(entries: ExportEntry[]): ExportFile {
   };
 }
 
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
-
 export async function openImportSources(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Ranking' }).click();
-  await getButton(page, 'Import favourites').first().click();
+  await locateButton(page, 'Import favourites').first().click();
 }
 
 export async function importFile(page: Page, file: ExportFile | string): Promise<void> {
   await openImportSources(page);
-  await getButton(page, 'Google Maps').click();
+  await locateButton(page, 'Google Maps').click();
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file').click();
+  await locateButton(page, 'Choose a file').click();
   await (await fileChooser).setFiles(file);
 }
 
 export async function importLink(page: Page, sourceName: string, text: string): Promise<void> {
   await openImportSources(page);
-  await getButton(page, sourceName).click();
+  await locateButton(page, sourceName).click();
   await page.getByLabel('Link to your list').fill(text);
-  await getButton(page, 'Read this list').click();
+  await locateButton(page, 'Read this list').click();
 }
 
 /** Moves the pin away from the map's centre and confirms it. */
 export async function dropPin(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^Drop a pin/ }).click();
   await page.getByLabel('Map. The pin is at its centre.').click({ position: { x: 100, y: 100 } });
-  await getButton(page, 'Use this spot').click();
+  await locateButton(page, 'Use this spot').click();
 }
 
 export async function listVisitNames(

@@ -7,7 +7,7 @@ import { EmptyState } from './EmptyState';
 const ARTWORK = {
   ranking: illustrations.ranking,
   feed: illustrations.feed,
-  profile: illustrations.twins,
+  profile: illustrations.similarUsers,
 };
 
 /** Tells a guest what signing in gives on a tab. A direct child of `Screen`. */

@@ -44,7 +44,7 @@ export function SimilarUsersEmptyState({
     <View>
       <EmptyState
         layout={layout}
-        artwork={illustrations.twins}
+        artwork={illustrations.similarUsers}
         title={t('twins.requirementTitle', { count: requiredCount })}
         message={isCompact ? undefined : t('twins.requirementMessage')}
       />

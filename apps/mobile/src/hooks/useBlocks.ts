@@ -17,7 +17,7 @@ import { updateCachedPosts } from '../services/postPages';
 import { invalidateRankingQueries, queryKeys } from '../services/queryKeys';
 import { useErrorToast } from './useErrorToast';
 
-/** A block changes lists of people, and the photos and twin counts in every list of restaurants. */
+/** A block changes lists of people, and the photos and similar-user counts in every list of restaurants. */
 function invalidateBlockQueries(queryClient: QueryClient): Promise<void> {
   void invalidateRankingQueries(queryClient);
   void queryClient.invalidateQueries({ queryKey: queryKeys.follows });

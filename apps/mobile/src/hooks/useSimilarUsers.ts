@@ -19,7 +19,7 @@ function isAwaitingSimilarUsers({
 }
 
 /**
- * The server computes twins shortly after a ranking changes, so a screen without any polls for
+ * The server computes similar users shortly after a ranking changes, so a screen without any polls for
  * POLL_DURATION_MS after it gains focus.
  */
 export function useSimilarUsers(): UseQueryResult<SimilarityOverview> {

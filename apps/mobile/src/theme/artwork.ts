@@ -1,4 +1,3 @@
-import balanceScale from '@lobehub/fluent-emoji-3d/assets/2696-fe0f.webp';
 import bentoBox from '@lobehub/fluent-emoji-3d/assets/1f371.webp';
 import camera from '@lobehub/fluent-emoji-3d/assets/1f4f7.webp';
 import checkMark from '@lobehub/fluent-emoji-3d/assets/2705.webp';
@@ -19,7 +18,6 @@ import link from '@lobehub/fluent-emoji-3d/assets/1f517.webp';
 import magnifyingGlass from '@lobehub/fluent-emoji-3d/assets/1f50d.webp';
 import meltingFace from '@lobehub/fluent-emoji-3d/assets/1fae0.webp';
 import militaryMedal from '@lobehub/fluent-emoji-3d/assets/1f396-fe0f.webp';
-import mobilePhone from '@lobehub/fluent-emoji-3d/assets/1f4f1.webp';
 import newspaper from '@lobehub/fluent-emoji-3d/assets/1f4f0.webp';
 import padlock from '@lobehub/fluent-emoji-3d/assets/1f512.webp';
 import partyPopper from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
@@ -91,11 +89,10 @@ export const illustrations = {
   neighbourhood: { image: houses, tint: 'green' },
   favourite: { image: redHeart, tint: 'pink' },
   inbox: { image: inboxTray, tint: 'blue' },
-  comparison: { image: balanceScale, tint: 'violet' },
   celebration: { image: partyPopper, tint: 'yellow' },
   success: { image: checkMark, tint: 'green' },
   sparkles: { image: sparkles, tint: 'yellow' },
-  twins: { image: handshake, tint: 'amber' },
+  similarUsers: { image: handshake, tint: 'amber' },
   people: { image: raisingHands, tint: 'violet' },
   feed: { image: newspaper, tint: 'blue' },
   welcome: { image: wavingHand, tint: 'amber' },
@@ -108,7 +105,6 @@ export const illustrations = {
   link: { image: link, tint: 'blue' },
   file: { image: fileFolder, tint: 'amber' },
   clipboard: { image: clipboard, tint: 'brown' },
-  phone: { image: mobilePhone, tint: 'violet' },
   waiting: { image: hourglass, tint: 'amber' },
   unknownWeather: { image: thermometer, tint: 'grey' },
   offline: { image: satelliteAntenna, tint: 'grey' },

@@ -1,4 +1,4 @@
-export const MIN_NICKNAME_LENGTH = 2;
+const MIN_NICKNAME_LENGTH = 2;
 export const MAX_NICKNAME_LENGTH = 20;
 
 /** Counts code points after trimming, as PATCH /me does. */

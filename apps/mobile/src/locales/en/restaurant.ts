@@ -28,7 +28,7 @@ export const restaurant = {
     editVisit: 'Edit your visit',
     addNote: 'Add a note for next time',
     twins: 'Taste twins who ranked it',
-    twinMatch: '{{percent}}% match · {{overlap}} shared',
+    similarity: '{{percent}}% match · {{overlap}} shared',
     mapLabel: 'Open {{name}} in a map app',
     copyAddress: 'Copy address',
     addressCopied: 'Address copied',

@@ -30,7 +30,7 @@ export const restaurant: typeof english = {
     editVisit: '내 기록 수정',
     addNote: '다음 방문을 위해 메모를 남겨 보세요',
     twins: '여기 가본 입맛 쌍둥이',
-    twinMatch: '{{percent}}% 일치 · {{overlap}}곳 겹침',
+    similarity: '{{percent}}% 일치 · {{overlap}}곳 겹침',
     mapLabel: '지도 앱에서 {{name}} 보기',
     copyAddress: '주소 복사',
     addressCopied: '주소를 복사했어요',

@@ -15,7 +15,7 @@ import {
 import { buildComparisons, buildPositionUpdate, type ComparisonSet } from './buildMutations';
 
 /** How long an answered pair stays on screen. Presses in that time are ignored. */
-export const ANSWER_DISPLAY_MS = 280;
+const ANSWER_DISPLAY_MS = 280;
 
 interface ComparisonFlow {
   /** The pair on screen, which after the last answer is the last pair. Null without opponents. */

@@ -16,7 +16,7 @@ export function FeedScreen(): ReactElement {
   const { account } = useAuth();
   const navigation = useRootNavigation();
 
-  const twinsButton = account && (
+  const similarUsersButton = account && (
     <IconButton
       variant="round"
       icon={faUserGroup}
@@ -26,7 +26,7 @@ export function FeedScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<LargeTitleHeader title={t('feed.title')} actions={twinsButton} />}>
+    <Screen header={<LargeTitleHeader title={t('feed.title')} actions={similarUsersButton} />}>
       {account ? (
         <PostMenuProvider>
           <FeedList key={account.id} userId={account.id} />

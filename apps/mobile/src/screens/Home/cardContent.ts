@@ -21,7 +21,7 @@ export interface CardContent {
 }
 
 /** Returns "rainy, 21:30" for a weather match, and the band's label otherwise. */
-export function formatReason(reason: Reason, situation: Situation, t: TFunction<'home'>): string {
+function formatReason(reason: Reason, situation: Situation, t: TFunction<'home'>): string {
   const bandLabel = situation.isOvernight
     ? t('reason.overnight')
     : t(`reason.bands.${reason.timeBand}`);

@@ -25,7 +25,7 @@ export function TasteSection({ comparison }: { comparison: TasteComparison }): R
 
   return (
     <>
-      <GradientSurface tint={illustrations.twins.tint} style={styles.summary}>
+      <GradientSurface tint={illustrations.similarUsers.tint} style={styles.summary}>
         <View style={styles.summaryTexts}>
           <Text variant="section">
             {score === undefined
@@ -36,7 +36,7 @@ export function TasteSection({ comparison }: { comparison: TasteComparison }): R
             {score === undefined ? noScoreMessage : t('taste.overlap', { count: overlap })}
           </Text>
         </View>
-        <ArtworkImage artwork={illustrations.twins} size={56} />
+        <ArtworkImage artwork={illustrations.similarUsers} size={56} />
       </GradientSurface>
       <SharedRestaurantList title={t('taste.agreements')} restaurants={agreements} />
       <SharedRestaurantList title={t('taste.differences')} restaurants={differences} />

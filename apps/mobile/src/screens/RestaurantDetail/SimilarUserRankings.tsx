@@ -33,7 +33,7 @@ export function SimilarUserRankings({ rankings }: { rankings: SimilarUserRanking
             key={user.id}
             leading={<Avatar user={user} size={36} />}
             title={user.nickname}
-            subtitle={t('detail.twinMatch', { percent: Math.round(score * 100), overlap })}
+            subtitle={t('detail.similarity', { percent: Math.round(score * 100), overlap })}
             metric={t('common:units.rank', { rank: position })}
             onPress={() => navigation.navigate('Profile', { userId: user.id })}
           />
