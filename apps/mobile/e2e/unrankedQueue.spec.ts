@@ -24,7 +24,7 @@ async function openQueue(page: Page) {
 
 async function importAndStartRanking(page: Page, entries: ExportEntry[]) {
   await importFile(page, buildGoogleExport(entries));
-  await locateButton(page, `Add ${places.length} to Unranked`).click();
+  await locateButton(page, `Add ${entries.length} to Unranked`).click();
   await locateButton(page, 'Start ranking').click();
 }
 
